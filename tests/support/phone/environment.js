@@ -1,0 +1,2 @@
+const { TestEnvironment } = require('jest-environment-node');
+module.exports = TestEnvironment;
