@@ -7,10 +7,14 @@ import { type Caller, requireSession } from './access';
 import { firestore } from './database';
 import { createRefusal } from './refusal';
 
+export function parseRequestData<Schema extends z.ZodType>(schema: Schema, data: unknown): z.output<Schema> {
+  const result = schema.safeParse(data);
+  if (!result.success) throw createRefusal('invalid_input', `Invalid input: ${z.prettifyError(result.error)}`);
+  return result.data;
+}
+
 function parseInput<Name extends CallableName>(name: Name, data: unknown): CallableInput<Name> {
-  const result = CALLABLE_INPUT_SCHEMAS[name].safeParse(data);
-  if (!result.success) throw createRefusal('invalid_input', `Invalid ${name} input: ${z.prettifyError(result.error)}`);
-  return result.data as CallableInput<Name>;
+  return parseRequestData(CALLABLE_INPUT_SCHEMAS[name], data) as CallableInput<Name>;
 }
 
 /**

@@ -23,11 +23,13 @@ export interface SignInLimits {
   dailyRequestsPerIp: number;
 }
 
-/** What an entry point hands to `createFunctions`. */
+/** What an entry point hands to `createFunctions`. The getters may be called only while a function runs. */
 export interface ServerServices {
   mailer: Mailer;
   blobStore: BlobStore;
-  signInLimits: SignInLimits;
-  /** The HMAC key for sign-in codes and addresses. Secrets are readable only while a function runs. */
+  /** Lets a web page call the media function. Phones and the office's server do not need it. */
+  isMediaCorsEnabled: boolean;
+  getSignInLimits(): SignInLimits;
+  /** The HMAC key for sign-in codes and IP addresses. */
   getHashKey(): string;
 }

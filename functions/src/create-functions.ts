@@ -1,0 +1,18 @@
+import { FUNCTIONS_REGION } from '@chaikha/domain';
+import { type GlobalOptions, setGlobalOptions } from 'firebase-functions/options';
+
+import { createAuthFunctions } from './auth';
+import type { ServerServices } from './core/services';
+import { createMediaFunctions } from './media';
+import { createMembershipFunctions } from './memberships';
+
+export function createFunctions(services: ServerServices, options: Pick<GlobalOptions, 'secrets'> = {}) {
+  // A function reads the global options when it is defined, so no module defines one at import.
+  setGlobalOptions({ region: FUNCTIONS_REGION, memory: '512MiB', ...options });
+
+  return {
+    ...createAuthFunctions(services),
+    ...createMembershipFunctions(),
+    ...createMediaFunctions(services),
+  };
+}

@@ -1,0 +1,8 @@
+import { defineSessionCallable } from '../core/callable';
+import { redeemInviteCode } from './invite-codes';
+
+export function createMembershipFunctions() {
+  return {
+    redeemInviteCode: defineSessionCallable('redeemInviteCode', redeemInviteCode),
+  };
+}
