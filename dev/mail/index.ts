@@ -1,0 +1,1 @@
+export { type InboxMessage, type MailInbox, startMailInbox } from './inbox';
