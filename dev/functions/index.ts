@@ -1,9 +1,11 @@
+import { onCall } from 'firebase-functions/https';
 import { z } from 'zod';
 
 import { createFunctions } from '../../functions/src/create-functions';
 import { createSmtpMailer } from '../../functions/src/mail/smtp-mailer';
 import { createDiskBlobStore } from '../media/disk-blob-store';
-import { defineSignInForDevelopment } from './sign-in-for-development';
+import { listPushes } from '../push/list-pushes';
+import { signInForDevelopment } from './sign-in-for-development';
 
 const environmentSchema = z.object({ CHAIKHA_SMTP_URL: z.url(), CHAIKHA_MEDIA_DIRECTORY: z.string().min(1) });
 
@@ -25,5 +27,6 @@ export = {
     }),
     getHashKey: () => 'development-hash-key',
   }),
-  signInForDevelopment: defineSignInForDevelopment(),
+  signInForDevelopment: onCall((request) => signInForDevelopment(request.data)),
+  listPushes: onCall((request) => listPushes(request.data, request.auth?.token)),
 };

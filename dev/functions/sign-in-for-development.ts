@@ -1,5 +1,4 @@
 import { deviceDescriptionSchema, emailSchema, localeSchema, MAX_DISPLAY_NAME_LENGTH } from '@chaikha/domain';
-import { onCall } from 'firebase-functions/https';
 import { z } from 'zod';
 
 import { createSession, createSessionToken } from '../../functions/src/auth/sessions';
@@ -14,13 +13,11 @@ const inputSchema = z.object({
 });
 
 /** Signs in as any address without a code. `locale` applies to a new account only. */
-export function defineSignInForDevelopment() {
-  return onCall(async (request) => {
-    const { email, displayName, locale, device } = parseRequestData(inputSchema, request.data);
-    const caller = await runRequestTransaction((transaction) =>
-      createSession(transaction, { email, locale: locale ?? 'en', device }),
-    );
-    if (displayName) await firestore.doc(`users/${caller.userId}`).update({ displayName });
-    return { customToken: await createSessionToken(caller), userId: caller.userId };
-  });
+export async function signInForDevelopment(data: unknown) {
+  const { email, displayName, locale, device } = parseRequestData(inputSchema, data);
+  const caller = await runRequestTransaction((transaction) =>
+    createSession(transaction, { email, locale: locale ?? 'en', device }),
+  );
+  if (displayName) await firestore.doc(`users/${caller.userId}`).update({ displayName });
+  return { customToken: await createSessionToken(caller), userId: caller.userId };
 }

@@ -1,6 +1,7 @@
 import { FUNCTIONS_REGION } from '@chaikha/domain';
 import { type GlobalOptions, setGlobalOptions } from 'firebase-functions/options';
 
+import { createAccountFunctions } from './accounts';
 import { createAuthFunctions } from './auth';
 import type { ServerServices } from './core/services';
 import { createMediaFunctions } from './media';
@@ -12,6 +13,7 @@ export function createFunctions(services: ServerServices, options: Pick<GlobalOp
 
   return {
     ...createAuthFunctions(services),
+    ...createAccountFunctions(services),
     ...createMembershipFunctions(),
     ...createMediaFunctions(services),
   };
