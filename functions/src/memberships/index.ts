@@ -1,7 +1,7 @@
 import { membershipSchema } from '@chaikha/domain';
-import { onDocumentDeleted } from 'firebase-functions/firestore';
 
 import { defineSessionCallable } from '../core/callable';
+import { defineDeleteTrigger } from '../core/trigger';
 import { listHomeMembers } from './home-members';
 import { redeemInviteCode } from './invite-codes';
 import { cleanUpMembership, deleteMembership } from './leaving';
@@ -13,8 +13,8 @@ export function createMembershipFunctions() {
     redeemInviteCode: defineSessionCallable('redeemInviteCode', redeemInviteCode),
     deleteMembership: defineSessionCallable('deleteMembership', deleteMembership),
     listHomeMembers: defineSessionCallable('listHomeMembers', listHomeMembers),
-    onMembershipDeleted: onDocumentDeleted({ document: 'memberships/{membershipId}', retry: true }, (event) =>
-      cleanUpMembership(endedMembershipSchema.parse(event.data?.data()), new Date()),
+    onMembershipDeleted: defineDeleteTrigger('memberships/{membershipId}', (membership) =>
+      cleanUpMembership(endedMembershipSchema.parse(membership.data()), new Date()),
     ),
   };
 }
