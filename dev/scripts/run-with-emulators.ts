@@ -1,15 +1,16 @@
 import { spawn } from 'node:child_process';
 import { addAbortListener, once } from 'node:events';
 
+import { TEST_PORT_OFFSET } from '../environment';
 import { warmWebBundle } from './stack/expo';
 import { runStack } from './stack/run-stack';
-import { readTestPortOffset, runScript } from './stack/script';
+import { readPortOffset, runScript } from './stack/script';
 
 runScript(async () => {
   const hasPreview = process.argv[2] === '--preview';
   const [command, ...commandArguments] = process.argv.slice(hasPreview ? 3 : 2);
   if (!command) throw new Error('Usage: run-with-emulators.ts [--preview] <command> [arguments...]');
-  const portOffset = readTestPortOffset();
+  const portOffset = readPortOffset(TEST_PORT_OFFSET);
 
   return runStack(
     { portOffset, shouldWatchFunctions: false, preview: hasPreview ? 'log' : undefined },

@@ -1,12 +1,13 @@
-import { aborted, parseArgs } from 'node:util';
+import { parseArgs } from 'node:util';
 
+import { TEST_PORT_OFFSET } from '../environment';
 import { warmWebBundle } from './stack/expo';
 import { runStack } from './stack/run-stack';
-import { readTestPortOffset, runScript } from './stack/script';
+import { readPortOffset, runScript, waitForStop } from './stack/script';
 
 runScript(async () => {
   const { values } = parseArgs({ options: { preview: { type: 'boolean' } } });
-  const portOffset = readTestPortOffset();
+  const portOffset = readPortOffset(TEST_PORT_OFFSET);
 
   return runStack(
     { portOffset, shouldWatchFunctions: true, preview: values.preview ? 'log' : undefined },
@@ -14,9 +15,7 @@ runScript(async () => {
       // A compile error is reported without stopping: Metro serves the bundle once the file is fixed.
       if (values.preview) await warmWebBundle(ports.preview).catch((error: Error) => console.error(error.message));
       console.log(`ready: CHAIKHA_PORT_OFFSET=${portOffset}, logs in ${paths.dataDirectory}`);
-      await aborted(stopSignal, process);
-      console.log(stopSignal.reason.message);
-      return 0;
+      return waitForStop(stopSignal);
     },
   );
 });

@@ -53,22 +53,26 @@ export async function runStack<Result>(
   process.env.METADATA_SERVER_DETECTION = 'none';
 
   const stopController = new AbortController();
-  for (const signal of STOP_SIGNALS) process.on(signal, () => stopController.abort(new Error(`Stopped by ${signal}.`)));
+  for (const signal of STOP_SIGNALS) process.on(signal, () => stopController.abort(new Error(`Received ${signal}.`)));
 
   const services: Service[] = [];
   const addService = (service: Service) => {
     services.unshift(service);
-    void service.exited?.then(() => stopController.abort(new Error(`A service exited; see ${paths.dataDirectory}`)));
+    void service.exited?.then(() =>
+      stopController.abort(new Error(`Expo or the emulators exited (logs: ${paths.dataDirectory}).`)),
+    );
     stopController.signal.throwIfAborted();
   };
 
   try {
+    console.log('Starting the emulators...');
     const mailInbox = await startMailInbox({ port: ports.smtp });
     addService(mailInbox);
     addService(await startFunctionsBundler(paths.bundleDirectory, shouldWatchFunctions));
     addService(await startEmulators(host, ports, paths));
     addService(await startOfficeServer({ host: LOOPBACK_HOST, ports, mailInbox }));
     if (preview) {
+      console.log('Seeding the demo data...');
       // Loaded on demand: the seed's image and PDF libraries would slow every test run's start.
       const { seedDemoData } = await import('../../seed');
       await seedDemoData({ host: LOOPBACK_HOST, ports });

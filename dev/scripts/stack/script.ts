@@ -1,15 +1,22 @@
-import { TEST_PORT_OFFSET } from '../../environment';
+import { aborted } from 'node:util';
 
 const MAX_PORT_OFFSET = 50_000;
 
-export function readTestPortOffset(): number {
+export function readPortOffset(defaultOffset: number): number {
   const { CHAIKHA_PORT_OFFSET } = process.env;
-  const portOffset = Number(CHAIKHA_PORT_OFFSET ?? TEST_PORT_OFFSET);
+  const portOffset = Number(CHAIKHA_PORT_OFFSET ?? defaultOffset);
   if (!Number.isInteger(portOffset) || portOffset < 0 || portOffset > MAX_PORT_OFFSET)
     throw new Error(
       `CHAIKHA_PORT_OFFSET must be an integer from 0 to ${MAX_PORT_OFFSET}, not "${CHAIKHA_PORT_OFFSET}".`,
     );
   return portOffset;
+}
+
+/** Resolves to the exit code once `stopSignal` aborts. */
+export async function waitForStop(stopSignal: AbortSignal): Promise<number> {
+  await aborted(stopSignal, process);
+  console.log(`${stopSignal.reason.message} Shutting down...`);
+  return 0;
 }
 
 /** Exits with the code that `main` returns, or prints its error's message and exits with 1. */

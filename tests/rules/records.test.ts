@@ -1,0 +1,106 @@
+import { createId } from '../support/ids';
+import { seedInCollection } from './support/content';
+import {
+  actors,
+  getAllowedActors,
+  HISTORY_START_AT,
+  NOBODY,
+  OWNER_ONLY,
+  PROJECT_ID,
+  PROJECT_MEMBERS,
+  seedDocument,
+  setUpEstate,
+  SIGNED_IN_USERS,
+  UNIT_ID,
+  UNIT_MEMBERS,
+} from './support/estate';
+import { deleteAs, type Filter, getAs, listAs, setAs, updateAs } from './support/requests';
+
+setUpEstate();
+
+const getUnitFields = () => ({ unitId: UNIT_ID });
+const getProjectFields = () => ({ projectId: PROJECT_ID });
+const getUserFields = () => ({ userId: actors.owner.userId });
+
+describe.each([
+  ['invoices', UNIT_MEMBERS, getUnitFields],
+  ['paymentReports', UNIT_MEMBERS, getUnitFields],
+  ['receipts', UNIT_MEMBERS, getUnitFields],
+  ['bookings', UNIT_MEMBERS, getUnitFields],
+  ['packages', UNIT_MEMBERS, () => ({ unitId: UNIT_ID, status: 'waiting' })],
+  ['vehicleVisits', UNIT_MEMBERS, () => ({ unitId: UNIT_ID, entryAt: HISTORY_START_AT })],
+  ['repairRequests', UNIT_MEMBERS, () => ({ unitId: UNIT_ID, createdAt: HISTORY_START_AT })],
+  ['announcements', PROJECT_MEMBERS, getProjectFields],
+  ['facilities', PROJECT_MEMBERS, getProjectFields],
+  ['facilityAvailability', PROJECT_MEMBERS, getProjectFields],
+  ['memberships', OWNER_ONLY, getUserFields],
+  ['projectMembers', OWNER_ONLY, getUserFields],
+  ['devices', OWNER_ONLY, getUserFields],
+  ['notifications', OWNER_ONLY, getUserFields],
+])('%s, read by %j', (collectionId, readers, getScopeFields) => {
+  // The record names the owner, so that a denied write shows that even the record's own user cannot write it.
+  const buildRecord = () => ({ ...getUserFields(), ...getScopeFields() });
+  const seedRecord = async () => `${collectionId}/${await seedInCollection(collectionId, buildRecord())}`;
+
+  test('only its readers get a record', async () => {
+    const path = await seedRecord();
+
+    expect(await getAllowedActors((actor) => getAs(actor, path))).toEqual(readers);
+  });
+
+  test('only its readers list the records in their scope', async () => {
+    const filters = Object.entries(getScopeFields()).map(([field, value]): Filter => [field, '==', value]);
+
+    expect(await getAllowedActors((actor) => listAs(actor, collectionId, filters))).toEqual(readers);
+  });
+
+  test('nobody lists the whole collection', async () => {
+    expect(await getAllowedActors((actor) => listAs(actor, collectionId))).toEqual(NOBODY);
+  });
+
+  test('nobody creates a record', async () => {
+    const path = `${collectionId}/${createId()}`;
+
+    expect(await getAllowedActors((actor) => setAs(actor, path, buildRecord()))).toEqual(NOBODY);
+  });
+
+  test('nobody changes a status or a role', async () => {
+    const path = await seedRecord();
+
+    expect(await getAllowedActors((actor) => updateAs(actor, path, { status: 'paid', role: 'owner' }))).toEqual(NOBODY);
+  });
+
+  test('nobody deletes a record', async () => {
+    const path = await seedRecord();
+
+    expect(await getAllowedActors((actor) => deleteAs(actor, path))).toEqual(NOBODY);
+  });
+});
+
+describe.each([
+  ['units', UNIT_MEMBERS, UNIT_ID],
+  ['projects', PROJECT_MEMBERS, PROJECT_ID],
+])('%s, read by %j', (collectionId, readers, documentId) => {
+  const path = `${collectionId}/${documentId}`;
+
+  beforeAll(() => seedDocument(path, { name: 'River Park' }));
+
+  test('only its readers get the document', async () => {
+    expect(await getAllowedActors((actor) => getAs(actor, path))).toEqual(readers);
+  });
+
+  test.each([
+    ['lists', (actor) => listAs(actor, collectionId)],
+    ['creates', (actor) => setAs(actor, `${collectionId}/${createId()}`, { name: 'New' })],
+    ['updates', (actor) => updateAs(actor, path, { name: 'Renamed' })],
+    ['deletes', (actor) => deleteAs(actor, path)],
+  ])('nobody %s', async (_operation, sendRequest) => {
+    expect(await getAllowedActors(sendRequest)).toEqual(NOBODY);
+  });
+});
+
+test('a day without a facilityAvailability document can be read by signed-in users', async () => {
+  const path = 'facilityAvailability/pool_2026-03-01';
+
+  expect(await getAllowedActors((actor) => getAs(actor, path))).toEqual(SIGNED_IN_USERS);
+});
