@@ -5,7 +5,7 @@ import { SMTPServer } from 'smtp-server';
 
 import { LOOPBACK_HOST } from '../environment';
 
-export const MAX_MESSAGE_COUNT = 500;
+const MAX_MESSAGE_COUNT = 500;
 
 export interface InboxMessage {
   id: string;

@@ -17,6 +17,8 @@ describe.each([
   'mediaBlobs/photo/chunks',
   'mediaTombstones',
   'uploadCounters',
+  'accountDeletions',
+  'slipChecks',
   'chats',
   'unknownCollection',
 ])('%s', (collectionPath) => {

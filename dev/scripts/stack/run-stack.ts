@@ -36,10 +36,10 @@ async function resetDirectories(directories: string[]): Promise<void> {
   }
 }
 
-/** Starts the local stack with empty data, awaits `useStack`, and stops every service that was started. */
+/** Starts the local stack with empty data, awaits `runTask`, and stops every service that was started. */
 export async function runStack<Result>(
   { portOffset, shouldWatchFunctions, preview, lanAddress }: StackOptions,
-  useStack: (stack: RunningStack) => Promise<Result>,
+  runTask: (stack: RunningStack) => Promise<Result>,
 ): Promise<Result> {
   const ports = getPorts(portOffset);
   const paths = getStackPaths(portOffset);
@@ -79,7 +79,7 @@ export async function runStack<Result>(
       const logPath = preview === 'log' ? paths.expoLogPath : undefined;
       addService(await startExpo({ port: previewPort, lanAddress, logPath }));
     }
-    return await useStack({ ports, paths, stopSignal: stopController.signal });
+    return await runTask({ ports, paths, stopSignal: stopController.signal });
   } finally {
     for (const service of services) await service.close();
     await rm(paths.temporaryDirectory, { recursive: true, force: true });

@@ -3,12 +3,10 @@ import { aborted } from 'node:util';
 const MAX_PORT_OFFSET = 50_000;
 
 export function readPortOffset(defaultOffset: number): number {
-  const { CHAIKHA_PORT_OFFSET } = process.env;
-  const portOffset = Number(CHAIKHA_PORT_OFFSET ?? defaultOffset);
+  const offsetText = process.env.CHAIKHA_PORT_OFFSET;
+  const portOffset = Number(offsetText ?? defaultOffset);
   if (!Number.isInteger(portOffset) || portOffset < 0 || portOffset > MAX_PORT_OFFSET)
-    throw new Error(
-      `CHAIKHA_PORT_OFFSET must be an integer from 0 to ${MAX_PORT_OFFSET}, not "${CHAIKHA_PORT_OFFSET}".`,
-    );
+    throw new Error(`CHAIKHA_PORT_OFFSET must be an integer from 0 to ${MAX_PORT_OFFSET}, not "${offsetText}".`);
   return portOffset;
 }
 
