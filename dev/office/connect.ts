@@ -47,3 +47,5 @@ export function connectOffice(address: EmulatorAddress) {
 
   return { ...context, office, close: () => deleteApp(app) };
 }
+
+export type OfficeConnection = ReturnType<typeof connectOffice>;

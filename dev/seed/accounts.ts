@@ -3,7 +3,7 @@
 export const DEMO_RESIDENTS = [
   { email: 'mali@example.com', displayName: 'Mali S.' },
   { email: 'anan@example.com', displayName: 'Anan S.' },
-  { email: 'ploy@example.com', displayName: 'พลอย ว.' },
+  { email: 'niran@example.com', displayName: 'Niran P.' },
 ] as const;
 
 export const DEMO_INVITE_CODES = {

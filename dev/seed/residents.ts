@@ -1,0 +1,105 @@
+import type { CallableInput, CallableName, DeviceDescription, ResidentMediaKind, Role, Unit } from '@chaikha/domain';
+import { randomUUID } from 'node:crypto';
+
+import { exchangeCustomToken, type OfficeConnection } from '../office/connect';
+import { createMediaClient, type EmulatorAddress, getFunctionUrl } from '../office/media-client';
+import { DEMO_INVITE_CODES, DEMO_RESIDENTS } from './accounts';
+import { getDayTime } from './clock';
+import { UNITS } from './projects';
+
+interface Account {
+  email: string;
+  displayName: string;
+}
+
+interface Tenure {
+  role: Role;
+  dayCount: number;
+  code?: string;
+}
+
+async function callFunction<Result>(address: EmulatorAddress, name: string, data: unknown, idToken?: string) {
+  const response = await fetch(getFunctionUrl(address, name), {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json', ...(idToken && { Authorization: `Bearer ${idToken}` }) },
+    body: JSON.stringify({ data }),
+  });
+  if (!response.ok) throw new Error(`${name} answered ${response.status}: ${await response.text()}`);
+  return ((await response.json()) as { result: Result }).result;
+}
+
+async function signIn(address: EmulatorAddress, account: Account, device: Omit<DeviceDescription, 'installationId'>) {
+  const { customToken, userId } = await callFunction<{ customToken: string; userId: string }>(
+    address,
+    'signInForDevelopment',
+    { ...account, device: { ...device, installationId: randomUUID() } },
+  );
+  return { userId, displayName: account.displayName, idToken: await exchangeCustomToken(address, customToken) };
+}
+
+/** Signs the demo residents in and joins their homes through the same functions that the app calls. */
+export async function seedResidents(address: EmulatorAddress, { office, firestore }: OfficeConnection) {
+  async function joinHome(
+    { idToken, ...user }: Awaited<ReturnType<typeof signIn>>,
+    { id: unitId, projectId, label: unitLabel }: Unit,
+    { dayCount, ...invite }: Tenure,
+  ) {
+    const moveInAt = getDayTime(-dayCount, '10:00');
+    const { code } = await office.issueInviteCode({ ...invite, unitId, moveInAt });
+    const { membershipId } = await callFunction<{ membershipId: string }>(
+      address,
+      'redeemInviteCode',
+      { inviteCode: code, requestId: randomUUID() },
+      idToken,
+    );
+    await firestore.doc(`memberships/${membershipId}`).update({ joinedAt: new Date(moveInAt) });
+
+    const media = createMediaClient(address, async () => idToken);
+    return {
+      ...user,
+      unitId,
+      unitLabel,
+      projectId,
+      membershipId,
+      uploadPhoto: async (kind: ResidentMediaKind, photo: Promise<Buffer>) =>
+        media.uploadFile(await photo, { kind, membershipId }),
+      callFunction: <Name extends CallableName>(name: Name, input: CallableInput<Name>) =>
+        callFunction(address, name, input, idToken),
+    };
+  }
+
+  async function createNeighbour(account: Account, unit: Unit, tenure: Tenure) {
+    return joinHome(await signIn(address, account, { name: 'Galaxy A55', platform: 'android' }), unit, tenure);
+  }
+
+  const [maliAccount, ananAccount, niranAccount] = DEMO_RESIDENTS;
+  // This device is the one that Mali finds under Devices after she signs in.
+  const maliUser = await signIn(address, maliAccount, { name: 'iPad Air', platform: 'ios' });
+  const [mali, maliInVillage, anan, niran, fon, emma, somchai] = await Promise.all([
+    joinHome(maliUser, UNITS.maliCondominium, { role: 'owner', dayCount: 420, code: DEMO_INVITE_CODES.used }),
+    joinHome(maliUser, UNITS.maliHouse, { role: 'tenant', dayCount: 150 }),
+    createNeighbour(ananAccount, UNITS.maliCondominium, { role: 'tenant', dayCount: 260 }),
+    createNeighbour(niranAccount, UNITS.niran, { role: 'owner', dayCount: 700 }),
+    createNeighbour({ email: 'fon@example.com', displayName: 'ฝน' }, UNITS.fon, { role: 'tenant', dayCount: 200 }),
+    createNeighbour({ email: 'emma@example.com', displayName: 'Emma L.' }, UNITS.emma, {
+      role: 'tenant',
+      dayCount: 90,
+    }),
+    createNeighbour({ email: 'somchai@example.com', displayName: 'สมชาย ก.' }, UNITS.somchai, {
+      role: 'owner',
+      dayCount: 900,
+    }),
+  ]);
+
+  const devices = await firestore.collection('devices').where('userId', '==', mali.userId).get();
+  await Promise.all(devices.docs.map(({ ref }) => ref.update({ lastSeen: new Date(getDayTime(-2, '21:14')) })));
+
+  return { mali, maliInVillage, anan, niran, fon, emma, somchai };
+}
+
+type Residents = Awaited<ReturnType<typeof seedResidents>>;
+
+/** One resident in one of their homes. */
+export type Member = Residents['mali'];
+
+export type SeedContext = OfficeConnection & Residents;
