@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './booking-rules';
 export * from './bookings';
 export * from './callables';
 export * from './community';
@@ -14,5 +15,6 @@ export * from './packages';
 export * from './payments';
 export * from './refusals';
 export * from './repairs';
+export * from './settlement';
 export * from './text';
 export * from './vehicles';
