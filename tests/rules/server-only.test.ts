@@ -19,6 +19,7 @@ describe.each([
   'uploadCounters',
   'accountDeletions',
   'slipChecks',
+  'mailJobs',
   'chats',
   'unknownCollection',
 ])('%s', (collectionPath) => {

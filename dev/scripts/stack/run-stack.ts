@@ -76,6 +76,7 @@ export async function runStack<Result>(
       // Loaded on demand: the seed's image and PDF libraries would slow every test run's start.
       const { seedDemoData } = await import('../../seed');
       await seedDemoData({ host: LOOPBACK_HOST, ports });
+      stopController.signal.throwIfAborted();
       const logPath = preview === 'log' ? paths.expoLogPath : undefined;
       addService(await startExpo({ port: previewPort, lanAddress, logPath }));
     }
