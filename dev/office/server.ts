@@ -1,14 +1,18 @@
 import express, { type ErrorRequestHandler } from 'express';
+import { Timestamp } from 'firebase-admin/firestore';
 import { once } from 'node:events';
 import path from 'node:path';
 import { z } from 'zod';
 
+import type { MailInbox } from '../mail';
 import { connectOffice, type Office } from './connect';
+import { FONT_PATHS } from './fonts';
 import type { EmulatorAddress } from './media-client';
 import { OfficeError } from './office-error';
+import { listProjects, loadEstate, VIEWS } from './views';
 
 interface OfficeServerOptions extends EmulatorAddress {
-  mailInbox: { listMessages(): unknown[] };
+  mailInbox: Pick<MailInbox, 'listMessages'>;
 }
 
 // Four photos of 2 MB each, in base64.
@@ -25,10 +29,26 @@ const sendError: ErrorRequestHandler = (error: Error & { status?: number }, _req
 };
 
 export async function startOfficeServer({ host, ports, mailInbox }: OfficeServerOptions) {
-  const { office, media, close: closeConnection } = connectOffice({ host, ports });
+  const { office, firestore, media, close: closeConnection } = connectOffice({ host, ports });
   const app = express();
 
+  app.set('json replacer', (_key: string, value: unknown) => (value instanceof Timestamp ? value.toMillis() : value));
+
   app.use(express.static(path.join(__dirname, 'page')));
+  for (const [name, fontPath] of Object.entries(FONT_PATHS)) {
+    // The checkout may be below a directory whose name starts with a dot.
+    app.get(`/fonts/${name}.ttf`, (_request, response) => response.sendFile(fontPath, { dotfiles: 'allow' }));
+  }
+
+  app.get('/projects', async (_request, response) => {
+    response.json(await listProjects(firestore));
+  });
+
+  for (const [name, loadView] of Object.entries(VIEWS)) {
+    app.get(`/projects/:projectId/${name}`, async (request, response) => {
+      response.json(await loadView(await loadEstate(firestore, request.params.projectId)));
+    });
+  }
 
   app.get('/mail', (_request, response) => {
     response.json(mailInbox.listMessages());

@@ -1,0 +1,164 @@
+import { getContentReportId, HOUR_MS, MINUTE_MS } from '@chaikha/domain';
+
+import {
+  createEstate,
+  createId,
+  createResidentWithHome,
+  getDocument,
+  office,
+  OFFICE_URL,
+  PHOTO_BASE64,
+  PHOTO_JPEG,
+  readJson,
+  type ResidentWithHome,
+  setDocument,
+} from '../support';
+
+let resident: ResidentWithHome;
+let projectId: string;
+let unitId: string;
+
+beforeAll(async () => {
+  ({ projectId, unitId } = await createEstate({ isRepairEnabled: true }));
+  resident = await createResidentWithHome({ unitId });
+});
+
+function createRefusalMatcher(reason: string) {
+  return { details: { reason } };
+}
+
+describe('packages', () => {
+  test('the resident can download the photo of a logged package', async () => {
+    const { photoKeys } = await office.logPackage({ unitId, photos: [PHOTO_BASE64] });
+
+    expect(await resident.downloadMedia(photoKeys[0])).toEqual(PHOTO_JPEG);
+  });
+
+  test('a photo that is not an image creates no package', async () => {
+    const id = createId();
+    const photos = [Buffer.from('plain text').toString('base64')];
+
+    await expect(office.logPackage({ id, unitId, photos })).rejects.toMatchObject(
+      createRefusalMatcher('media_type_invalid'),
+    );
+    expect(await getDocument(`packages/${id}`)).toBeNull();
+  });
+
+  test('collecting by token marks the package collected and erases the token', async () => {
+    const { id, pickupToken } = await office.logPackage({ unitId });
+
+    await office.collectPackage({ pickupToken });
+
+    expect(await getDocument(`packages/${id}`)).toMatchObject({ status: 'collected', pickupToken: null });
+  });
+
+  test('a used pickup token stops working', async () => {
+    const { pickupToken } = await office.logPackage({ unitId });
+    await office.collectPackage({ pickupToken });
+
+    await expect(office.collectPackage({ pickupToken })).rejects.toMatchObject(
+      createRefusalMatcher('pickup_token_invalid'),
+    );
+  });
+});
+
+test('a vehicle exits only once', async () => {
+  const { id: visitId } = await office.logVehicleEntry({ unitId });
+  await office.logVehicleExit({ visitId });
+
+  await expect(office.logVehicleExit({ visitId })).rejects.toMatchObject(
+    createRefusalMatcher('vehicle_already_exited'),
+  );
+});
+
+describe('bookings', () => {
+  const start = Date.now() + 24 * HOUR_MS;
+
+  async function createHourBooking(status: 'pending' | 'approved') {
+    const { id: facilityId } = await office.createFacility({ projectId, slotMinutes: 60 });
+    const { id: bookingId } = await office.createBooking({ facilityId, unitId, start, status });
+    return { facilityId, bookingId };
+  }
+
+  test('a rejected booking cannot be approved', async () => {
+    const { bookingId } = await createHourBooking('pending');
+    await office.rejectBooking({ bookingId });
+
+    await expect(office.approveBooking({ bookingId })).rejects.toMatchObject(createRefusalMatcher('already_decided'));
+  });
+
+  test('staff cannot book over another booking', async () => {
+    const { facilityId } = await createHourBooking('approved');
+
+    await expect(office.createBooking({ facilityId, unitId, start: start + 30 * MINUTE_MS })).rejects.toMatchObject(
+      createRefusalMatcher('booking_overlap'),
+    );
+  });
+
+  test('staff can book from the moment another booking ends', async () => {
+    const { facilityId } = await createHourBooking('approved');
+
+    const { id } = await office.createBooking({ facilityId, unitId, start: start + HOUR_MS });
+
+    expect(await getDocument(`bookings/${id}`)).toMatchObject({ status: 'approved', userId: null });
+  });
+});
+
+describe('repairs', () => {
+  function createRepairRequest() {
+    return resident.createRepairRequest({
+      repairId: createId(),
+      unitId,
+      category: 'plumbing',
+      location: 'home',
+      description: 'The tap drips.',
+      photoKeys: [],
+    });
+  }
+
+  test('a status change appends its timeline entry', async () => {
+    const { repairId } = await createRepairRequest();
+
+    await office.setRepairStatus({ repairId, status: 'declined', declineReason: 'Private appliance' });
+
+    expect(await getDocument(`repairRequests/${repairId}`)).toMatchObject({
+      status: 'declined',
+      timeline: [{ status: 'submitted' }, { status: 'declined', declineReason: 'Private appliance' }],
+    });
+  });
+
+  test('a finished repair cannot be reopened', async () => {
+    const { repairId } = await createRepairRequest();
+    await office.setRepairStatus({ repairId, status: 'done' });
+
+    await expect(office.setRepairStatus({ repairId, status: 'in_progress' })).rejects.toMatchObject(
+      createRefusalMatcher('transition_invalid'),
+    );
+  });
+});
+
+describe('community', () => {
+  test('a message needs text or a photo', async () => {
+    await expect(office.sendOfficeMessage({ membershipId: resident.membershipId, text: ' ' })).rejects.toMatchObject(
+      createRefusalMatcher('invalid_input'),
+    );
+  });
+
+  test('hiding a message marks its reports reviewed', async () => {
+    const { id: targetId, chatId } = await office.sendRoomMessage({ projectId, text: 'Hello' });
+    const target = { projectId, targetType: 'message', targetId } as const;
+    const reportPath = `contentReports/${getContentReportId('message', targetId, resident.userId)}`;
+    await setDocument(reportPath, { ...target, reporterId: resident.userId, reason: 'Spam', createdAt: new Date() });
+
+    await office.hideContent(target);
+
+    expect(await getDocument(`chats/${chatId}/messages/${targetId}`)).toMatchObject({ hidden: true });
+    expect(await getDocument(reportPath)).toHaveProperty('reviewedAt');
+  });
+});
+
+test('the server refuses an action whose body is not JSON', async () => {
+  const response = await fetch(`${OFFICE_URL}/api/createProject`, { method: 'POST', body: '{}' });
+
+  await expect(readJson(response)).rejects.toMatchObject(createRefusalMatcher('invalid_input'));
+});
