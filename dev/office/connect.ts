@@ -6,26 +6,13 @@ import { randomUUID } from 'node:crypto';
 import { DEMO_PROJECT_ID } from '../environment';
 import type { OfficeContext } from './action';
 import * as actions from './actions';
-import { createMediaClient, type EmulatorAddress } from './media-client';
+import { createEmulatorClient, type EmulatorAddress } from './emulator-client';
+import { createMediaClient } from './media-client';
 
 type Actions = typeof actions;
 
 /** The staff actions, bound to one connection. */
 export type Office = { [Name in keyof Actions]: (input: Parameters<Actions[Name]>[1]) => ReturnType<Actions[Name]> };
-
-export async function exchangeCustomToken({ host, ports }: EmulatorAddress, customToken: string): Promise<string> {
-  const response = await fetch(
-    `http://${host}:${ports.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=demo`,
-    {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify({ token: customToken, returnSecureToken: true }),
-    },
-  );
-  if (!response.ok) throw new Error(`The Auth emulator refused the custom token with status ${response.status}.`);
-  const { idToken } = (await response.json()) as { idToken: string };
-  return idToken;
-}
 
 export function connectOffice(address: EmulatorAddress) {
   // firebase-admin takes the emulators' addresses from the environment only.
@@ -37,15 +24,16 @@ export function connectOffice(address: EmulatorAddress) {
   const firestore = getFirestore(app);
   firestore.settings({ ignoreUndefinedProperties: true });
 
-  const media = createMediaClient(address, async () =>
-    exchangeCustomToken(address, await getAuth(app).createCustomToken('office', { isOffice: true })),
+  const emulators = createEmulatorClient(address);
+  const media = createMediaClient(emulators.functionsUrl, async () =>
+    emulators.exchangeCustomToken(await getAuth(app).createCustomToken('office', { isOffice: true })),
   );
   const context: OfficeContext = { firestore, media };
   const office = Object.fromEntries(
     Object.entries(actions).map(([name, action]) => [name, (input: never) => action(context, input)]),
   ) as Office;
 
-  return { ...context, office, close: () => deleteApp(app) };
+  return { ...context, office, emulators, close: () => deleteApp(app) };
 }
 
 export type OfficeConnection = ReturnType<typeof connectOffice>;

@@ -1,13 +1,7 @@
-import { FUNCTIONS_REGION, type MediaKind, type RefusalDetails } from '@chaikha/domain';
+import type { MediaKind, RefusalDetails } from '@chaikha/domain';
 import { randomUUID } from 'node:crypto';
 
-import { DEMO_PROJECT_ID, type Ports } from '../environment';
 import { OfficeError } from './office-error';
-
-export interface EmulatorAddress {
-  host: string;
-  ports: Ports;
-}
 
 export interface MediaScope {
   kind: MediaKind;
@@ -19,13 +13,9 @@ export interface MediaScope {
 
 export type MediaClient = ReturnType<typeof createMediaClient>;
 
-export function getFunctionUrl({ host, ports }: EmulatorAddress, functionName: string): string {
-  return `http://${host}:${ports.functions}/${DEMO_PROJECT_ID}/${FUNCTIONS_REGION}/${functionName}`;
-}
-
-export function createMediaClient(address: EmulatorAddress, getIdToken: () => Promise<string>) {
+export function createMediaClient(functionsUrl: string, getIdToken: () => Promise<string>) {
   async function sendRequest(method: string, path: string, content?: Buffer): Promise<Response> {
-    const response = await fetch(`${getFunctionUrl(address, 'media')}/${path}`, {
+    const response = await fetch(`${functionsUrl}/media/${path}`, {
       method,
       headers: { Authorization: `Bearer ${await getIdToken()}`, 'Content-Type': 'application/octet-stream' },
       body: content && new Uint8Array(content),

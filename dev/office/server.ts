@@ -6,8 +6,8 @@ import { z } from 'zod';
 
 import type { MailInbox } from '../mail';
 import { connectOffice, type Office } from './connect';
+import type { EmulatorAddress } from './emulator-client';
 import { FONT_PATHS } from './fonts';
-import type { EmulatorAddress } from './media-client';
 import { OfficeError } from './office-error';
 import { listProjects, loadEstate, VIEWS } from './views';
 

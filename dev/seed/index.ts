@@ -1,5 +1,5 @@
 import { connectOffice } from '../office/connect';
-import type { EmulatorAddress } from '../office/media-client';
+import type { EmulatorAddress } from '../office/emulator-client';
 import { seedBills } from './bills';
 import { seedBookings } from './bookings';
 import { seedChats } from './chats';
@@ -19,7 +19,7 @@ export async function seedDemoData(address: EmulatorAddress): Promise<void> {
   const connection = connectOffice(address);
   try {
     await Promise.all([loadFonts(), seedProjects(connection.office)]);
-    const context = { ...connection, ...(await seedResidents(address, connection)) };
+    const context = { ...connection, ...(await seedResidents(connection)) };
     await Promise.all(FEATURE_SEEDS.map((seedFeature) => seedFeature(context)));
   } finally {
     await connection.close();

@@ -1,8 +1,9 @@
 import type { CallableInput, CallableName, DeviceDescription, ResidentMediaKind, Role, Unit } from '@chaikha/domain';
 import { randomUUID } from 'node:crypto';
 
-import { exchangeCustomToken, type OfficeConnection } from '../office/connect';
-import { createMediaClient, type EmulatorAddress, getFunctionUrl } from '../office/media-client';
+import type { OfficeConnection } from '../office/connect';
+import type { EmulatorClient } from '../office/emulator-client';
+import { createMediaClient } from '../office/media-client';
 import { DEMO_INVITE_CODES, DEMO_RESIDENTS } from './accounts';
 import { getDayTime } from './clock';
 import { UNITS } from './projects';
@@ -18,27 +19,16 @@ interface Tenure {
   code?: string;
 }
 
-async function callFunction<Result>(address: EmulatorAddress, name: string, data: unknown, idToken?: string) {
-  const response = await fetch(getFunctionUrl(address, name), {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json', ...(idToken && { Authorization: `Bearer ${idToken}` }) },
-    body: JSON.stringify({ data }),
+async function signIn(emulators: EmulatorClient, account: Account, device: Omit<DeviceDescription, 'installationId'>) {
+  const { customToken, userId } = await emulators.callFunction('signInForDevelopment', {
+    ...account,
+    device: { ...device, installationId: randomUUID() },
   });
-  if (!response.ok) throw new Error(`${name} answered ${response.status}: ${await response.text()}`);
-  return ((await response.json()) as { result: Result }).result;
-}
-
-async function signIn(address: EmulatorAddress, account: Account, device: Omit<DeviceDescription, 'installationId'>) {
-  const { customToken, userId } = await callFunction<{ customToken: string; userId: string }>(
-    address,
-    'signInForDevelopment',
-    { ...account, device: { ...device, installationId: randomUUID() } },
-  );
-  return { userId, displayName: account.displayName, idToken: await exchangeCustomToken(address, customToken) };
+  return { userId, displayName: account.displayName, idToken: await emulators.exchangeCustomToken(customToken) };
 }
 
 /** Signs the demo residents in and joins their homes through the same functions that the app calls. */
-export async function seedResidents(address: EmulatorAddress, { office, firestore }: OfficeConnection) {
+export async function seedResidents({ office, firestore, emulators }: OfficeConnection) {
   async function joinHome(
     { idToken, ...user }: Awaited<ReturnType<typeof signIn>>,
     { id: unitId, projectId, label: unitLabel }: Unit,
@@ -46,15 +36,14 @@ export async function seedResidents(address: EmulatorAddress, { office, firestor
   ) {
     const moveInAt = getDayTime(-dayCount, '10:00');
     const { code } = await office.issueInviteCode({ ...invite, unitId, moveInAt });
-    const { membershipId } = await callFunction<{ membershipId: string }>(
-      address,
+    const { membershipId } = await emulators.callFunction(
       'redeemInviteCode',
       { inviteCode: code, requestId: randomUUID() },
       idToken,
     );
     await firestore.doc(`memberships/${membershipId}`).update({ joinedAt: new Date(moveInAt) });
 
-    const media = createMediaClient(address, async () => idToken);
+    const media = createMediaClient(emulators.functionsUrl, async () => idToken);
     return {
       ...user,
       unitId,
@@ -64,17 +53,17 @@ export async function seedResidents(address: EmulatorAddress, { office, firestor
       uploadPhoto: async (kind: ResidentMediaKind, photo: Promise<Buffer>) =>
         media.uploadFile(await photo, { kind, membershipId }),
       callFunction: <Name extends CallableName>(name: Name, input: CallableInput<Name>) =>
-        callFunction(address, name, input, idToken),
+        emulators.callFunction(name, input, idToken),
     };
   }
 
   async function createNeighbour(account: Account, unit: Unit, tenure: Tenure) {
-    return joinHome(await signIn(address, account, { name: 'Galaxy A55', platform: 'android' }), unit, tenure);
+    return joinHome(await signIn(emulators, account, { name: 'Galaxy A55', platform: 'android' }), unit, tenure);
   }
 
   const [maliAccount, ananAccount, niranAccount] = DEMO_RESIDENTS;
   // This device is the one that Mali finds under Devices after she signs in.
-  const maliUser = await signIn(address, maliAccount, { name: 'iPad Air', platform: 'ios' });
+  const maliUser = await signIn(emulators, maliAccount, { name: 'iPad Air', platform: 'ios' });
   const [mali, maliInVillage, anan, niran, fon, emma, somchai] = await Promise.all([
     joinHome(maliUser, UNITS.maliCondominium, { role: 'owner', dayCount: 420, code: DEMO_INVITE_CODES.used }),
     joinHome(maliUser, UNITS.maliHouse, { role: 'tenant', dayCount: 150 }),
