@@ -5,7 +5,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { DEMO_PROJECT_ID, LOOPBACK_HOST } from '../../../dev/environment';
 import { createMediaClient } from '../../../dev/office/media-client';
-import { exchangeCustomToken, ports } from '../../support';
+import { exchangeCustomToken, FUNCTIONS_URL, ports } from '../../support';
 
 process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.firestore}`;
 process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.auth}`;
@@ -14,7 +14,7 @@ process.env.METADATA_SERVER_DETECTION = 'none';
 const app = initializeApp({ projectId: DEMO_PROJECT_ID });
 
 export const firestore = getFirestore(app);
-export const officeMedia = createMediaClient({ host: LOOPBACK_HOST, ports }, async () =>
+export const officeMedia = createMediaClient(FUNCTIONS_URL, async () =>
   exchangeCustomToken(await getAuth(app).createCustomToken('office', { isOffice: true })),
 );
 
