@@ -10,6 +10,7 @@ import {
   getFirestore,
   query,
   setDoc,
+  setLogLevel,
   updateDoc,
   where,
   writeBatch,
@@ -21,6 +22,9 @@ import { createId } from './ids';
 import { waitUntil } from './wait';
 
 export { deleteField, serverTimestamp } from 'firebase/firestore/lite';
+
+// The SDK logs a warning for each denied request, which many tests expect.
+setLogLevel('error');
 
 const BATCH_SIZE = 500;
 
