@@ -4,8 +4,8 @@ import { computeHash } from '../core/hash';
 
 /** Checked against the image header before decoding. The app uploads at most 2,000 × 2,000 pixels. */
 const MAX_INPUT_PIXEL_COUNT = 16_000_000;
-/** The smaller size is faster and smooths JPEG noise; the larger one resolves the small QR of a photographed slip. */
-const SCAN_SIDE_LENGTHS = [1000, 2000];
+/** The larger size resolves the small QR of a photographed slip. Above it, jsQR spends many seconds on a noisy image. */
+const SCAN_SIDE_LENGTHS = [1000, 1400];
 
 async function parseBankReference(payload: string): Promise<string | null> {
   // A slip's payload is alphanumeric. promptparse loops forever on a field whose length is negative, such as "-4".
@@ -24,7 +24,7 @@ async function readBankReference(image: Buffer): Promise<string | null> {
 
   for (const sideLength of SCAN_SIDE_LENGTHS) {
     const { data, info } = await sharp(image, { limitInputPixels: MAX_INPUT_PIXEL_COUNT })
-      .resize(sideLength, sideLength, { fit: 'inside' })
+      .resize(sideLength, sideLength, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
       .toColourspace('srgb')
       .ensureAlpha()

@@ -26,7 +26,8 @@ export async function hideReportedPost(report: DocumentSnapshot): Promise<void> 
       createReportsQuery(documentIdSchema.parse(post.get('projectId')), 'post', post.id),
     );
     const unreviewedReports = reports.docs.filter((postReport) => !postReport.get('reviewedAt'));
-    const reporterIds = new Set(unreviewedReports.map((postReport) => postReport.get('reporterId')));
+    // reporterId is null once the reporter has deleted their account.
+    const reporterIds = new Set(unreviewedReports.map((postReport) => postReport.get('reporterId') ?? postReport.id));
     if (reporterIds.size >= AUTO_HIDE_REPORT_COUNT) transaction.update(postReference, { hidden: true });
   });
 }
