@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 
 import { LOOPBACK_HOST, type Ports } from '../environment';
 import { DEMO_INVITE_CODES, DEMO_RESIDENTS } from '../seed/accounts';
+import { warmWebBundle } from './stack/expo';
 import { runStack } from './stack/run-stack';
 import { readPortOffset, runScript, waitForStop } from './stack/script';
 
@@ -37,7 +38,11 @@ runScript(async () => {
 
   return runStack(
     { portOffset: readPortOffset(0), shouldWatchFunctions: true, preview: 'terminal', lanAddress },
-    ({ ports, paths, stopSignal }) => {
+    async ({ ports, paths, stopSignal }) => {
+      console.log('Compiling the browser preview, which takes about a minute the first time...');
+      // Metro shows a compile error itself, and serves the bundle once the file is fixed.
+      await warmWebBundle(ports.preview).catch(() => undefined);
+      stopSignal.throwIfAborted();
       console.log(formatSummary(ports, paths.emulatorLogPath, lanAddress));
       return waitForStop(stopSignal);
     },

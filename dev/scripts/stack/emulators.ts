@@ -59,7 +59,7 @@ export async function startEmulators(host: string, ports: Ports, paths: StackPat
       npm_config_offline: 'true',
     },
   });
-  const exited = once(subprocess, 'exit');
+  const exited = once(subprocess, 'exit').then(() => new Error(`The emulators exited; see ${paths.emulatorLogPath}`));
   await logFile.close();
   const close = () => {
     subprocess.stdin?.end();

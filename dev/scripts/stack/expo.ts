@@ -4,7 +4,7 @@ import { open } from 'node:fs/promises';
 
 import { LOOPBACK_HOST } from '../../environment';
 import { ROOT_DIRECTORY } from './paths';
-import { type Service, waitUntilReady } from './service';
+import { type Service, StopRequest, waitUntilReady } from './service';
 
 interface ExpoOptions {
   port: number;
@@ -28,7 +28,11 @@ export async function startExpo({ port, lanAddress, logPath }: ExpoOptions): Pro
       REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
     },
   });
-  const exited = once(subprocess, 'exit');
+  const outputLocation = logPath ?? 'its output above';
+  // On a terminal, Expo reads Ctrl-C as a key and exits with 0, so this process receives no signal.
+  const exited = once(subprocess, 'exit').then(([exitCode]) =>
+    exitCode === 0 ? new StopRequest('Expo was stopped.') : new Error(`Expo exited; see ${outputLocation}`),
+  );
   await logFile?.close();
   const close = () => {
     subprocess.kill();
@@ -40,16 +44,14 @@ export async function startExpo({ port, lanAddress, logPath }: ExpoOptions): Pro
       (response) => response.ok,
       () => false,
     );
-  await waitUntilReady(subprocess, isListening, `Expo did not start; see ${logPath ?? 'its output above'}`).catch(
-    async (error) => {
-      await close();
-      throw error;
-    },
-  );
+  await waitUntilReady(subprocess, isListening, `Expo did not start; see ${outputLocation}`).catch(async (error) => {
+    await close();
+    throw error;
+  });
   return { close, exited };
 }
 
-/** Metro compiles on the first request, which takes longer than a browser test's navigation timeout. */
+/** Metro compiles on the first request, which can take over a minute. */
 export async function warmWebBundle(port: number): Promise<void> {
   const pageUrl = `http://${LOOPBACK_HOST}:${port}/`;
   const html = await (await fetch(pageUrl)).text();

@@ -8,7 +8,7 @@ import { startExpo } from './expo';
 import { startFunctionsBundler } from './functions-bundle';
 import { getStackPaths, type StackPaths } from './paths';
 import { assertCommandsInstalled, assertPortsFree } from './prerequisites';
-import type { Service } from './service';
+import { type Service, StopRequest } from './service';
 
 const ALL_INTERFACES_HOST = '0.0.0.0';
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
@@ -53,14 +53,13 @@ export async function runStack<Result>(
   process.env.METADATA_SERVER_DETECTION = 'none';
 
   const stopController = new AbortController();
-  for (const signal of STOP_SIGNALS) process.on(signal, () => stopController.abort(new Error(`Received ${signal}.`)));
+  for (const signal of STOP_SIGNALS)
+    process.on(signal, () => stopController.abort(new StopRequest(`Received ${signal}.`)));
 
   const services: Service[] = [];
   const addService = (service: Service) => {
     services.unshift(service);
-    void service.exited?.then(() =>
-      stopController.abort(new Error(`Expo or the emulators exited (logs: ${paths.dataDirectory}).`)),
-    );
+    void service.exited?.then((reason) => stopController.abort(reason));
     stopController.signal.throwIfAborted();
   };
 

@@ -1,5 +1,7 @@
 import { aborted } from 'node:util';
 
+import { StopRequest } from './service';
+
 const MAX_PORT_OFFSET = 50_000;
 
 export function readPortOffset(defaultOffset: number): number {
@@ -10,9 +12,10 @@ export function readPortOffset(defaultOffset: number): number {
   return portOffset;
 }
 
-/** Resolves to the exit code once `stopSignal` aborts. */
+/** Resolves to exit code 0 when the user stops the stack, and rejects when a service fails. */
 export async function waitForStop(stopSignal: AbortSignal): Promise<number> {
   await aborted(stopSignal, process);
+  if (!(stopSignal.reason instanceof StopRequest)) throw stopSignal.reason;
   console.log(`${stopSignal.reason.message} Shutting down...`);
   return 0;
 }

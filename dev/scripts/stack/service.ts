@@ -4,10 +4,13 @@ import { setTimeout } from 'node:timers/promises';
 const STARTUP_TIMEOUT_MS = 300_000;
 const POLL_INTERVAL_MS = 200;
 
+/** The user stopped the stack; any other reason to stop is a failure. */
+export class StopRequest extends Error {}
+
 export interface Service {
   close(): Promise<unknown>;
-  /** Resolves when the service's process has exited, for any reason. */
-  exited?: Promise<unknown>;
+  /** Resolves, with the reason to stop the other services, when the service's process has exited. */
+  exited?: Promise<Error>;
 }
 
 /** Polls `isReady`. Throws `failureMessage` if `subprocess` exits first or STARTUP_TIMEOUT_MS elapses. */
