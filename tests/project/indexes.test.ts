@@ -9,7 +9,8 @@ import { getRequiredIndexes, isIndexDeclared } from './indexes/required-indexes'
 // The emulator answers any query, whereas Firestore refuses one that has no index.
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
-const QUERY_DIRECTORIES = ['src', 'functions/src', 'dev/office'];
+// The office's actions model the real office's writes. Its page runs only against the emulator, so it gets no indexes.
+const QUERY_DIRECTORIES = ['src', 'functions/src', 'dev/office/actions'];
 
 function readSources(): Record<string, string> {
   const filePaths = ts.sys.readDirectory(ROOT_DIRECTORY, ['.ts', '.tsx'], ['**/*.test.*'], QUERY_DIRECTORIES);
