@@ -33,6 +33,7 @@ function createPhoneProject(platform, testMatch) {
     transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
+      '^@tests/(.*)$': '<rootDir>/tests/$1',
       '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
     },
   };

@@ -22,6 +22,8 @@ export const paymentReportSchema = z.object({
   rejectReason: z.string().nullish(),
   receiptId: z.string().nullish(),
   previousReportId: z.string().nullish(),
+  /** The report that replaced this rejected one. */
+  resubmittedAsId: z.string().nullish(),
   approvedAmount: z.number().nullish(),
   decidedAt: timestampSchema.nullish(),
   /** Written once by settlement, in baht; absent until then. */

@@ -1,0 +1,24 @@
+import { Stack } from 'expo-router';
+
+import { AppStack, OverlayHost } from '@/components';
+import { useEndedHomeExit, usePendingInvite } from '@/features/memberships';
+import { HomeContext, useSession } from '@/session';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function HomeLayout() {
+  const { selectedHome } = useSession();
+  usePendingInvite();
+  useEndedHomeExit();
+  if (!selectedHome) return null;
+
+  return (
+    <HomeContext value={selectedHome}>
+      <OverlayHost>
+        <AppStack>
+          <Stack.Screen name="(tabs)" />
+        </AppStack>
+      </OverlayHost>
+    </HomeContext>
+  );
+}

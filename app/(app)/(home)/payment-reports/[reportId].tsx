@@ -1,0 +1,1 @@
+export { PaymentReportScreen as default } from '@/features/bills/reports/PaymentReportScreen';

@@ -1,0 +1,1 @@
+export { PaymentReportsScreen as default } from '@/features/bills/reports/PaymentReportsScreen';

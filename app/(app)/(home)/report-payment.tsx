@@ -1,0 +1,1 @@
+export { ReportPaymentScreen as default } from '@/features/bills/report-form/ReportPaymentScreen';

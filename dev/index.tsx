@@ -1,0 +1,23 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { use } from 'react';
+
+import { Root } from '@/shell/Root';
+
+import { DemoSignInButton } from './app/DemoSignInButton';
+import { createDevelopmentServices } from './app/services';
+
+const pendingServices = createDevelopmentServices();
+
+function DevelopmentRoot() {
+  const services = use(pendingServices);
+  return (
+    <>
+      <Root services={services} />
+      <DemoSignInButton services={services} />
+    </>
+  );
+}
+
+registerRootComponent(DevelopmentRoot);

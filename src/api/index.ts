@@ -1,0 +1,12 @@
+export * from './attachments';
+export * from './callable-client';
+export * from './connection';
+export * from './context';
+export * from './definitions';
+export * from './errors';
+export * from './listener-registry';
+export * from './media-store';
+export * from './observable';
+export * from './query-cache';
+export * from './query-hooks';
+export { buildQuery } from './snapshot-listeners';

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type QueryResult, useIsOnline } from '@/api';
+import { useErrorMessage } from '@/i18n';
+
+import { ScrollContent } from '../layout/ScreenFrame';
+import { EmptyState } from './EmptyState';
+import { Notice } from './Notice';
+import { SkeletonDetail } from './Skeleton';
+
+/** What stands in for a query that has no data: its error, the offline explanation, or `skeleton`. */
+export function QueryPlaceholder({ query, skeleton }: { query: QueryResult<unknown>; skeleton: ReactNode }) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const isOnline = useIsOnline();
+
+  if (query.error) {
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="error"
+        title={t('common.loadFailed')}
+        message={getErrorMessage(query.error)}
+        action={{ label: t('common.retry'), onPress: query.retry }}
+      />
+    );
+  }
+  if (isOnline) return skeleton;
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      tone="neutral"
+      title={t('common.offline.noCacheTitle')}
+      message={t('common.offline.noCacheMessage')}
+    />
+  );
+}
+
+/** Shown above cached data whose listener has failed. */
+export function StaleDataNotice({ query }: { query: QueryResult<unknown> }) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  if (!query.error || query.data === undefined) return null;
+  return (
+    <Notice
+      tone="warning"
+      title={t('common.refreshFailed')}
+      message={getErrorMessage(query.error)}
+      action={{ label: t('common.retry'), onPress: query.retry }}
+    />
+  );
+}
+
+export function GoneState() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="unlink-outline"
+      tone="neutral"
+      title={t('common.gone.title')}
+      message={t('common.gone.message')}
+    />
+  );
+}
+
+interface QueryContentProps<Data> {
+  query: QueryResult<Data | null>;
+  skeleton?: ReactNode;
+  children(data: Data): ReactNode;
+}
+
+/** A screen's scrolling content in every state of `query`: first load, error, offline, gone and loaded. */
+export function QueryContent<Data>({ query, skeleton = <SkeletonDetail />, children }: QueryContentProps<Data>) {
+  const { data } = query;
+  return (
+    <ScrollContent>
+      {data === undefined && <QueryPlaceholder query={query} skeleton={skeleton} />}
+      {data === null && <GoneState />}
+      {data !== undefined && data !== null && children(data)}
+      <StaleDataNotice query={query} />
+    </ScrollContent>
+  );
+}

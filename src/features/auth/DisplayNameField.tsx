@@ -1,0 +1,56 @@
+import { isBlankText, MAX_DISPLAY_NAME_LENGTH, normalizeDisplayName } from '@chaikha/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { ErrorNotice, TextField } from '@/components';
+import { useSession, useUserUpdater } from '@/session';
+
+const displayNameSchema = z
+  .string()
+  .transform(normalizeDisplayName)
+  .pipe(
+    z
+      .string()
+      .max(MAX_DISPLAY_NAME_LENGTH)
+      .refine((name) => !isBlankText(name)),
+  );
+const resolver = zodResolver(z.object({ displayName: displayNameSchema }));
+
+export function useDisplayNameForm() {
+  const { user } = useSession();
+  const updateUser = useUserUpdater();
+  const { control, handleSubmit } = useForm({ resolver, defaultValues: { displayName: user.displayName } });
+  const { field, fieldState } = useController({ control, name: 'displayName' });
+  const saving = useMutation({ mutationFn: updateUser });
+
+  return { field, fieldState, saving, submit: handleSubmit((values) => saving.mutate(values)) };
+}
+
+export function DisplayNameField({ form }: { form: ReturnType<typeof useDisplayNameForm> }) {
+  const { t } = useTranslation();
+  const { error } = form.fieldState;
+  const message = t(error?.type === 'too_big' ? 'auth.profile.tooLong' : 'auth.profile.empty', {
+    limit: MAX_DISPLAY_NAME_LENGTH,
+  });
+
+  return (
+    <>
+      <TextField
+        label={t('auth.profile.label')}
+        value={form.field.value}
+        onChangeText={form.field.onChange}
+        error={error && message}
+        autoFocus
+        autoCapitalize="words"
+        autoComplete="name"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={() => form.submit()}
+      />
+      <ErrorNotice error={form.saving.error} />
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { DisplayNameField, useDisplayNameForm } from './DisplayNameField';
+export { useLocaleSync } from './useLocaleSync';

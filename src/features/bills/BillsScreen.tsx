@@ -1,0 +1,75 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HeaderOverlap, QueryList, SegmentedTabs, TabScreen } from '@/components';
+import { useHome } from '@/session';
+
+import { BalanceCard } from './balance/BalanceCard';
+import { InvoiceRow } from './invoices/InvoiceRow';
+import { useInvoices, useOpenInvoices, useReceipts } from './queries';
+import { ReceiptRow } from './receipts/ReceiptRow';
+import { PaymentReportsLink } from './reports/PaymentReportsLink';
+
+function InvoiceList({ header }: { header: ReactNode }) {
+  const { t } = useTranslation();
+  const { unitLabel } = useHome();
+  return (
+    <QueryList
+      query={useInvoices()}
+      header={header}
+      renderItem={(invoice) => <InvoiceRow invoice={invoice} />}
+      empty={{
+        icon: 'document-text-outline',
+        title: t('bills.invoices.emptyTitle'),
+        message: t('bills.invoices.emptyMessage', { unit: unitLabel }),
+      }}
+    />
+  );
+}
+
+function ReceiptList({ header }: { header: ReactNode }) {
+  const { t } = useTranslation();
+  return (
+    <QueryList
+      query={useReceipts()}
+      header={header}
+      renderItem={(receipt) => <ReceiptRow receipt={receipt} />}
+      empty={{
+        icon: 'receipt-outline',
+        title: t('bills.receipts.emptyTitle'),
+        message: t('bills.receipts.emptyMessage'),
+      }}
+    />
+  );
+}
+
+export function BillsScreen() {
+  const { t } = useTranslation();
+  const home = useHome();
+  const { updatedAt } = useOpenInvoices(home);
+  const [tab, setTab] = useState<'invoices' | 'receipts'>('invoices');
+  const List = tab === 'invoices' ? InvoiceList : ReceiptList;
+
+  const header = (
+    <>
+      <HeaderOverlap>
+        <BalanceCard />
+      </HeaderOverlap>
+      <PaymentReportsLink />
+      <SegmentedTabs
+        options={[
+          { value: 'invoices', label: t('bills.invoices.tab') },
+          { value: 'receipts', label: t('bills.receipts.tab') },
+        ]}
+        selectedValue={tab}
+        onSelect={setTab}
+      />
+    </>
+  );
+
+  return (
+    <TabScreen title={t('common.tabs.bills')} updatedAt={updatedAt}>
+      <List key={home.id} header={header} />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,33 @@
+import { calculateRemainingSatang, formatBaht, type Invoice } from '@chaikha/domain';
+
+import { AppText, ChoiceRow, RowCard } from '@/components';
+import { useDateFormatter } from '@/i18n';
+
+interface InvoiceChecklistProps {
+  invoices: readonly Invoice[];
+  selectedIds: readonly string[];
+  onChange(selectedIds: string[]): void;
+}
+
+export function InvoiceChecklist({ invoices, selectedIds, onChange }: InvoiceChecklistProps) {
+  const { formatPeriod } = useDateFormatter();
+  return (
+    <RowCard>
+      {invoices.map((invoice) => {
+        const isChecked = selectedIds.includes(invoice.id);
+        return (
+          <ChoiceRow
+            key={invoice.id}
+            role="checkbox"
+            title={formatPeriod(invoice.period)}
+            trailing={<AppText variant="bodyStrong">{formatBaht(calculateRemainingSatang(invoice))}</AppText>}
+            isChecked={isChecked}
+            onPress={() =>
+              onChange(isChecked ? selectedIds.filter((id) => id !== invoice.id) : [...selectedIds, invoice.id])
+            }
+          />
+        );
+      })}
+    </RowCard>
+  );
+}

@@ -1,0 +1,2 @@
+export { HeroBalanceCard } from './balance/HeroBalanceCard';
+export { useOpenInvoices } from './queries';

@@ -1,0 +1,84 @@
+import { type Balance, type PaymentReport } from '@chaikha/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { QueryResult } from '@/api';
+import { EmptyState, goBack, QueryContent, ScrollContent, SkeletonRows } from '@/components';
+import { useCurrentTime } from '@/i18n';
+import { HomeDetailScreen, useHome } from '@/session';
+
+import { useBalance, usePaymentReport } from '../queries';
+import { getResubmissionValues, type ReportValues } from './report-values';
+import { ReportForm } from './ReportForm';
+
+type ReportParams = {
+  /** Comma-separated; defaults to every payable invoice. */
+  invoiceIds?: string;
+  previousReportId?: string;
+};
+
+function PlaceholderScreen({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  return <HomeDetailScreen title={t('bills.reportPayment')}>{children}</HomeDetailScreen>;
+}
+
+function PendingScreen({ query }: { query: QueryResult<unknown> }) {
+  return (
+    <PlaceholderScreen>
+      <QueryContent query={query} skeleton={<SkeletonRows />}>
+        {() => null}
+      </QueryContent>
+    </PlaceholderScreen>
+  );
+}
+
+function NewReport({ balance, previousReport }: { balance: Balance; previousReport?: PaymentReport }) {
+  const { t } = useTranslation();
+  const { invoiceIds } = useLocalSearchParams<ReportParams>();
+  const currentTime = useCurrentTime();
+  // Decided once: submitting makes the invoices pending, which must not replace the form before it has finished.
+  const [hadPayableInvoices] = useState(balance.payableInvoices.length > 0);
+  const [initialValues] = useState<ReportValues>(() => ({
+    previousReportId: null,
+    invoiceIds: invoiceIds?.split(',') ?? balance.payableInvoices.map(({ id }) => id),
+    amountText: null,
+    transferAt: currentTime.getTime(),
+    slipKey: null,
+    ...(previousReport && getResubmissionValues(previousReport)),
+  }));
+
+  if (!hadPayableInvoices && balance.payableInvoices.length === 0) {
+    return (
+      <PlaceholderScreen>
+        <ScrollContent>
+          <EmptyState
+            icon="checkmark-done-outline"
+            tone="success"
+            title={t('paymentReports.form.nothingDueTitle')}
+            message={t('paymentReports.form.nothingDueMessage')}
+            action={{ label: t('common.done'), onPress: goBack }}
+          />
+        </ScrollContent>
+      </PlaceholderScreen>
+    );
+  }
+
+  const draftName = `paymentReport:${previousReport?.id ?? [...initialValues.invoiceIds].sort().join(',')}`;
+  return <ReportForm draftName={draftName} initialValues={initialValues} payableInvoices={balance.payableInvoices} />;
+}
+
+function Resubmission({ balance, previousReportId }: { balance: Balance; previousReportId: string }) {
+  const query = usePaymentReport(previousReportId);
+  return query.data ? <NewReport balance={balance} previousReport={query.data} /> : <PendingScreen query={query} />;
+}
+
+export function ReportPaymentScreen() {
+  const home = useHome();
+  const { previousReportId } = useLocalSearchParams<ReportParams>();
+  const query = useBalance(home);
+
+  if (!query.data) return <PendingScreen query={query} />;
+  if (previousReportId) return <Resubmission balance={query.data} previousReportId={previousReportId} />;
+  return <NewReport key={home.id} balance={query.data} />;
+}

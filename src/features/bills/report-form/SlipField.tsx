@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { Button, FieldError, ListRow, RowCard, usePhotoPicker } from '@/components';
+
+import { SlipThumbnail } from '../SlipThumbnail';
+
+interface SlipFieldProps {
+  slipKey: string | null;
+  error: string | undefined;
+  onChange(slipKey: string | null): void;
+}
+
+export function SlipField({ slipKey, error, onChange }: SlipFieldProps) {
+  const { t } = useTranslation();
+  const picker = usePhotoPicker({
+    title: t('paymentReports.form.attachSlip'),
+    maxCount: 1,
+    onPick: ([key]) => onChange(key ?? null),
+  });
+
+  return (
+    <>
+      <RowCard>
+        {slipKey ? (
+          <ListRow
+            leading={<SlipThumbnail slipKey={slipKey} />}
+            title={t('paymentReports.form.slipAttached')}
+            subtitle={t('paymentReports.form.tapToView')}
+            trailing={
+              <Button
+                variant="text"
+                label={t('paymentReports.form.replace')}
+                isLoading={picker.isProcessing}
+                onPress={picker.openSourceSheet}
+              />
+            }
+          />
+        ) : (
+          <ListRow
+            icon="image-outline"
+            tone={error ? 'error' : 'info'}
+            title={t('paymentReports.form.attachSlip')}
+            subtitle={t('paymentReports.form.attachSlipHint')}
+            trailing={
+              picker.isProcessing ? <ActivityIndicator size={18} aria-label={t('common.loading')} /> : undefined
+            }
+            isDisabled={picker.isProcessing}
+            onPress={picker.openSourceSheet}
+          />
+        )}
+      </RowCard>
+      <FieldError message={error} />
+      {picker.overlays}
+    </>
+  );
+}

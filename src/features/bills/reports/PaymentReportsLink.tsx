@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, RowCard } from '@/components';
+import { useHome } from '@/session';
+
+import { useOpenInvoices, useUnresolvedRejections } from '../queries';
+
+export function PaymentReportsLink() {
+  const { t } = useTranslation();
+  const openInvoices = useOpenInvoices(useHome()).data ?? [];
+  const rejectedCount = useUnresolvedRejections().data?.length ?? 0;
+  const submittedCount = new Set(openInvoices.flatMap(({ activeReportId }) => activeReportId ?? [])).size;
+
+  function getSummary(): string {
+    if (rejectedCount > 0) return t('paymentReports.summary.rejected', { count: rejectedCount });
+    if (submittedCount > 0) return t('paymentReports.summary.submitted', { count: submittedCount });
+    return t('paymentReports.summary.none');
+  }
+
+  return (
+    <RowCard>
+      <ListRow
+        icon="time-outline"
+        tone={rejectedCount > 0 ? 'warning' : 'info'}
+        title={t('paymentReports.title')}
+        subtitle={getSummary()}
+        onPress={() => router.push('/payment-reports')}
+      />
+    </RowCard>
+  );
+}

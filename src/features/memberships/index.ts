@@ -1,0 +1,2 @@
+export { HomeSwitcher } from './HomeSwitcher';
+export { useEndedHomeExit, usePendingInvite } from './navigation-hooks';

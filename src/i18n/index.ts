@@ -1,0 +1,4 @@
+export * from './instance';
+export * from './useCurrentTime';
+export * from './useDateFormatter';
+export * from './useErrorMessage';

@@ -1,0 +1,3 @@
+import { defineMessages } from '../define-messages';
+
+export const pay = defineMessages({ en: {}, th: {} });

@@ -1,0 +1,3 @@
+export * from './context';
+export * from './required-context';
+export type * from './types';

@@ -1,0 +1,168 @@
+import type { Membership } from '@chaikha/domain';
+import type { QueryClient } from '@tanstack/react-query';
+import { onAuthStateChanged, signOut as signOutOfFirebase, type User as AuthUser } from 'firebase/auth';
+import { doc, onSnapshot } from 'firebase/firestore';
+
+import { type Api, applyTimeout, createCachePersister, removeFiles } from '@/api';
+import type { Services } from '@/services';
+import {
+  type ClientStore,
+  membershipEnded,
+  selectAttachmentKeys,
+  type SessionIdentity,
+  signedIn,
+  signedOut,
+  type SignOutReason,
+} from '@/store';
+
+const SIGN_OUT_REQUEST_TIMEOUT_MS = 5000;
+
+/** The secure-storage key of the app lock. It belongs to the session, and is erased with it. */
+export const LOCK_STORAGE_KEY = 'app-lock';
+
+interface Dependencies {
+  services: Services;
+  api: Api;
+  store: ClientStore;
+  queryClient: QueryClient;
+}
+
+/**
+ * Keeps the stored identity in step with Firebase Auth and with the session document. The stored identity decides what
+ * a launch shows, so nothing waits for Auth or for the network.
+ */
+export function createSessionController({ services, api, store, queryClient }: Dependencies) {
+  const { auth, firestore } = services.backend;
+  const cachePersister = createCachePersister(services.storage, queryClient);
+  const getIdentity = () => store.getState().session.identity;
+  let stopSessionListener: (() => void) | undefined;
+  /** Set while this device's own request is deleting the session. */
+  let expectedSignOutReason: SignOutReason | null = null;
+
+  function stopListeners() {
+    stopSessionListener?.();
+    api.listeners.stopAll();
+  }
+
+  async function eraseSessionData() {
+    removeFiles(services.attachmentFiles);
+    removeFiles(services.cacheFiles);
+    await Promise.all([cachePersister.erase(), services.secureStorage.removeItem(LOCK_STORAGE_KEY)]);
+  }
+
+  async function endLocalSession(reason: SignOutReason) {
+    if (!getIdentity()) return;
+    stopListeners();
+    api.connection.reportServerResponse();
+    store.dispatch(signedOut(reason));
+    await Promise.all([eraseSessionData(), signOutOfFirebase(auth)]);
+  }
+
+  function handleSessionEnded() {
+    void endLocalSession(expectedSignOutReason ?? 'revoked');
+  }
+
+  function listenToSession({ sessionId }: SessionIdentity) {
+    stopSessionListener?.();
+    stopSessionListener = onSnapshot(
+      doc(firestore, 'sessions', sessionId),
+      { includeMetadataChanges: true },
+      (snapshot) => {
+        if (snapshot.metadata.fromCache) return api.connection.reportServerSilence();
+        api.connection.reportServerResponse();
+        if (!snapshot.exists()) handleSessionEnded();
+      },
+      // An error does not show that the session is gone. The listener is reopened when the app returns to the foreground.
+      api.connection.reportServerSilence,
+    );
+  }
+
+  async function beginSession(user: AuthUser) {
+    const { claims } = await user.getIdTokenResult();
+    const identity = { userId: user.uid, sessionId: String(claims.sessionId), deviceId: String(claims.deviceId) };
+    cachePersister.start(identity.userId);
+    store.dispatch(signedIn(identity));
+    listenToSession(identity);
+  }
+
+  function handleAuthState(user: AuthUser | null, isRestored: boolean) {
+    const identity = getIdentity();
+    if (identity) return user?.uid === identity.userId ? listenToSession(identity) : handleSessionEnded();
+    // A user without a stored identity at launch is left over in the keychain from before a reinstall.
+    if (user) void (isRestored ? signOutOfFirebase(auth) : beginSession(user));
+  }
+
+  /** Runs a request that deletes this device's session on the server, then signs out locally with `reason`. */
+  async function endSessionWith(reason: SignOutReason, sendRequest: () => Promise<unknown>) {
+    expectedSignOutReason = reason;
+    try {
+      await sendRequest();
+      await endLocalSession(reason);
+    } finally {
+      expectedSignOutReason = null;
+    }
+  }
+
+  const removeUnusedAttachments = () => removeFiles(services.attachmentFiles, selectAttachmentKeys(store.getState()));
+
+  return {
+    handleSessionEnded,
+    endSessionWith,
+
+    /** Loads the stored session's cache. Call once, after the store has been rehydrated. */
+    async restore() {
+      const identity = getIdentity();
+      if (!identity) return eraseSessionData();
+      removeUnusedAttachments();
+      await cachePersister.restore(identity.userId);
+    },
+
+    /** Returns the function that stops every listener and timer. */
+    start(): () => void {
+      const identity = getIdentity();
+      if (identity) {
+        cachePersister.start(identity.userId);
+        api.connection.reportServerSilence();
+      }
+      let isRestored = true;
+      const unsubscribe = onAuthStateChanged(auth, (user) => {
+        handleAuthState(user, isRestored);
+        isRestored = false;
+      });
+      return () => {
+        unsubscribe();
+        stopListeners();
+        cachePersister.stop();
+      };
+    },
+
+    reopenListeners() {
+      const identity = getIdentity();
+      if (identity && auth.currentUser && !api.connection.isOnline.get()) listenToSession(identity);
+      api.listeners.restartFailedListeners();
+    },
+
+    /** Always succeeds. When the server cannot be reached, the next sign-in on this phone replaces the session. */
+    signOut: (reason: SignOutReason = 'requested') =>
+      endSessionWith(reason, async () => {
+        const identity = getIdentity();
+        if (!identity || !api.connection.isOnline.get()) return;
+        const request = api.callFunction('signOutDevice', { deviceId: identity.deviceId });
+        await Promise.allSettled([applyTimeout(request, SIGN_OUT_REQUEST_TIMEOUT_MS)]);
+      }),
+
+    clearHomeData(endedMembership: Membership, remainingMemberships: readonly Membership[]) {
+      const { id, unitId, projectId } = endedMembership;
+      const isProjectKept = remainingMemberships.some((membership) => membership.projectId === projectId);
+      for (const scopeId of isProjectKept ? [unitId] : [unitId, projectId]) {
+        queryClient.removeQueries({ queryKey: [scopeId] });
+      }
+      store.dispatch(membershipEnded(id));
+      removeUnusedAttachments();
+      // Downloads are not filed by home; the remaining homes' files download again when they are shown.
+      removeFiles(services.cacheFiles);
+    },
+  };
+}
+
+export type SessionController = ReturnType<typeof createSessionController>;

@@ -1,0 +1,62 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, Icon, Touchable } from '@/components';
+import { createStyles, radius, shadows, spacing } from '@/theme';
+
+const TABS = [
+  { routeName: 'index', label: 'home', icon: 'home' },
+  { routeName: 'bills', label: 'bills', icon: 'wallet' },
+  { routeName: 'packages', label: 'packages', icon: 'cube' },
+  { routeName: 'community', label: 'community', icon: 'people' },
+  { routeName: 'settings', label: 'settings', icon: 'settings' },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <View style={styles.backdrop}>
+      <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
+        {TABS.map(({ routeName, label, icon }) => {
+          const isSelected = state.routes[state.index]?.name === routeName;
+          const color = isSelected ? 'link' : 'muted';
+          return (
+            <Touchable
+              key={routeName}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(routeName)}
+              style={styles.tab}
+            >
+              <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
+              <AppText
+                variant={isSelected ? 'labelStrong' : 'label'}
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+              >
+                {t(`common.tabs.${label}`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  backdrop: { backgroundColor: colors.page },
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderTopLeftRadius: radius.tabBar,
+    borderTopRightRadius: radius.tabBar,
+    backgroundColor: colors.card,
+    boxShadow: shadows.tabBar,
+  },
+  tab: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto', minWidth: 56, alignItems: 'center', paddingTop: 10 },
+}));

@@ -1,0 +1,6 @@
+export * from './drafts-slice';
+export * from './outbox-slice';
+export * from './preferences-slice';
+export * from './prompts-slice';
+export * from './session-slice';
+export * from './store';

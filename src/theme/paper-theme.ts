@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+import { MD3DarkTheme, MD3LightTheme, type MD3Theme, useTheme } from 'react-native-paper';
+
+import { type Colors, darkColors, lightColors } from './colors';
+import { typography } from './typography';
+
+type AppTheme = MD3Theme & { tokens: Colors };
+
+function createTheme(base: MD3Theme, tokens: Colors): AppTheme {
+  return {
+    ...base,
+    tokens,
+    fonts: { ...base.fonts, ...typography, default: typography.body },
+    colors: {
+      ...base.colors,
+      primary: tokens.primary,
+      onPrimary: tokens.onPrimary,
+      background: tokens.page,
+      surface: tokens.card,
+      surfaceVariant: tokens.track,
+      onSurface: tokens.text,
+      onSurfaceVariant: tokens.muted,
+      outline: tokens.fieldBorder,
+      outlineVariant: tokens.hairline,
+      error: tokens.error,
+      backdrop: tokens.backdrop,
+    },
+  };
+}
+
+export const THEMES = { light: createTheme(MD3LightTheme, lightColors), dark: createTheme(MD3DarkTheme, darkColors) };
+
+export function useColors(): Colors {
+  return useTheme<AppTheme>().tokens;
+}
+
+/** Returns a hook that yields the style sheet of the current theme. */
+export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(define: (colors: Colors) => Styles) {
+  const lightStyles = StyleSheet.create(define(lightColors));
+  const darkStyles = StyleSheet.create(define(darkColors));
+  return function useStyles(): Styles {
+    return useTheme().dark ? darkStyles : lightStyles;
+  };
+}

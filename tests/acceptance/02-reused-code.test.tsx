@@ -1,0 +1,19 @@
+import { screen } from '@testing-library/react-native';
+
+import { createEstate, createId, listDocuments, office, signInResident } from '../support';
+import { createPhone, press, typeInto } from '../support/phone';
+
+test('a used code shows "Code already used" and creates no membership', async () => {
+  const { code } = await office.issueInviteCode(await createEstate());
+  const [firstResident, secondResident] = await Promise.all([signInResident(), signInResident()]);
+  await firstResident.redeemInviteCode({ inviteCode: code, requestId: createId() });
+  const phone = createPhone();
+  await phone.launch();
+  await phone.signIn(secondResident);
+
+  await typeInto('Invitation code', code);
+  await press('Join home');
+
+  expect(await screen.findByText('Code already used')).toBeOnTheScreen();
+  expect(await listDocuments('memberships', { userId: secondResident.userId })).toEqual([]);
+});

@@ -1,0 +1,31 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createResidentWithHome, getDocument, listDocuments, office, waitForDocuments } from '../support';
+import { launchAs, press } from '../support/phone';
+
+test('a reported payment is pending until the office approves it, then its receipt opens', async () => {
+  const resident = await createResidentWithHome();
+  const invoice = await office.issueInvoice({ unitId: resident.unitId, total: 1500 });
+  const phone = await launchAs(resident);
+
+  await press('Bills', 'tab');
+  await press('Report payment');
+  await press(/Attach slip/);
+  await press('Choose from gallery');
+  await screen.findByText('Slip attached');
+  await press('Submit ฿1,500.00');
+
+  expect(await screen.findByText('Submitted')).toBeOnTheScreen();
+  expect(await getDocument(`invoices/${invoice.id}`)).toMatchObject({ status: 'pending' });
+
+  const [report] = await listDocuments('paymentReports', { unitId: resident.unitId });
+  await office.approvePaymentReport({ reportId: report.id });
+  await waitForDocuments('notifications', { userId: resident.userId, eventType: 'payment_approved' });
+  await press(/Approved/);
+  await press(/View receipt/);
+  await press('View PDF');
+
+  await waitFor(() => expect(phone.fileExporter.viewPdf).toHaveBeenCalled());
+  const pdf = await phone.cacheFiles.read(phone.fileExporter.viewPdf.mock.calls[0][0].name);
+  expect(Buffer.from(pdf).subarray(0, 5).toString()).toBe('%PDF-');
+});
