@@ -6,3 +6,4 @@ export { LOCK_STORAGE_KEY } from './session-controller';
 export * from './SessionProvider';
 export * from './SignOutDialog';
 export * from './useDraft';
+export * from './visibility-hooks';

@@ -6,6 +6,7 @@ import {
   createConnectionMonitor,
   createListenerRegistry,
   createMediaStore,
+  createObservable,
   createQueryClient,
 } from '@/api';
 import type { Services } from '@/services';
@@ -44,7 +45,7 @@ export async function loadRuntime(services: Services) {
     };
   }
 
-  return { api, store, persistor, queryClient, sessionController, start };
+  return { api, isLocked: createObservable(false), store, persistor, queryClient, sessionController, start };
 }
 
 export type Runtime = Awaited<ReturnType<typeof loadRuntime>>;

@@ -36,6 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 variant={isSelected ? 'labelStrong' : 'label'}
                 color={color}
                 numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.2}
               >
                 {t(`common.tabs.${label}`)}
@@ -52,11 +53,10 @@ const useStyles = createStyles((colors) => ({
   backdrop: { backgroundColor: colors.page },
   bar: {
     flexDirection: 'row',
-    paddingHorizontal: spacing.xs,
     borderTopLeftRadius: radius.tabBar,
     borderTopRightRadius: radius.tabBar,
     backgroundColor: colors.card,
     boxShadow: shadows.tabBar,
   },
-  tab: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto', minWidth: 56, alignItems: 'center', paddingTop: 10 },
+  tab: { flex: 1, alignItems: 'center', paddingTop: 10 },
 }));

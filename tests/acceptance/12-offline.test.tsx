@@ -6,7 +6,12 @@ import { launchAs, press } from '../support/phone';
 test('offline, Bills shows the banner and the cached invoices, with Report payment disabled', async () => {
   const resident = await createResidentWithHome();
   await office.issueInvoice({ unitId: resident.unitId, total: 1500 });
-  const paidInvoice = await office.issueInvoice({ unitId: resident.unitId, total: 1742.5, paidAmount: 1742.5, status: 'paid' });
+  const paidInvoice = await office.issueInvoice({
+    unitId: resident.unitId,
+    total: 1742.5,
+    paidAmount: 1742.5,
+    status: 'paid',
+  });
   const phone = await launchAs(resident);
   await press('Bills', 'tab');
   await phone.waitForStoredText(paidInvoice.id);

@@ -1,7 +1,9 @@
 import { Stack } from 'expo-router';
 
 import { AppStack, OverlayHost } from '@/components';
+import { OutboxSender } from '@/features/chat';
 import { useEndedHomeExit, usePendingInvite } from '@/features/memberships';
+import { PushListener } from '@/features/notifications';
 import { HomeContext, useSession } from '@/session';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -18,6 +20,8 @@ export default function HomeLayout() {
         <AppStack>
           <Stack.Screen name="(tabs)" />
         </AppStack>
+        <OutboxSender />
+        <PushListener />
       </OverlayHost>
     </HomeContext>
   );

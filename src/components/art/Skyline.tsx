@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { useColors } from '@/theme';
@@ -29,10 +29,10 @@ function getWindowPath({ x, width, top, columnCount, litIndexes }: (typeof BUILD
 }
 
 /** Fills the width of its parent, standing on the parent's bottom edge. */
-export function Skyline({ opacity = 1 }: { opacity?: number }) {
+export function Skyline({ style }: { style?: ViewStyle }) {
   const colors = useColors();
   return (
-    <View aria-hidden style={[styles.container, { opacity }]}>
+    <View aria-hidden style={[styles.container, style]}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="xMidYMax slice">
         {BUILDINGS.map((building, index) => {
           const { x, width, top } = building;

@@ -28,6 +28,7 @@ export function CodeInput({ label, length, isInvalid, ...inputProps }: CodeInput
       maxLength={undefined}
       caretHidden={false}
       rootStyle={styles.row}
+      textInputStyle={styles.input}
       renderCell={({ index, symbol, isFocused }) => (
         <View
           key={index}
@@ -49,7 +50,8 @@ export function CodeInput({ label, length, isInvalid, ...inputProps }: CodeInput
   );
 }
 
-const useStyles = createStyles(() => ({
+const useStyles = createStyles((colors) => ({
+  input: { color: colors.transparent },
   row: { justifyContent: 'center', gap: 5 },
   cell: { flex: 1, maxWidth: size.control, justifyContent: 'center', paddingHorizontal: 0, borderRadius: radius.tile },
   groupStart: { marginLeft: spacing.sm },

@@ -15,7 +15,7 @@ export function SkeletonBar(props: { width: DimensionValue; height?: number; col
 export function SkeletonGroup({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.group}>
+    <View testID="skeleton" accessible role="progressbar" aria-label={t('common.loading')} style={styles.group}>
       {children}
     </View>
   );

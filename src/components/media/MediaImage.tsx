@@ -33,7 +33,7 @@ export function MediaImage({ mediaKey, contentFit = 'cover', style }: MediaImage
   const isUnavailable = isError || url === null || (url !== undefined && url === undecodableUrl);
 
   return (
-    <View style={[styles.frame, style]}>
+    <View testID={url === undefined && !isError ? 'media-loading' : undefined} style={[styles.frame, style]}>
       {isUnavailable && (
         <View accessible role="img" aria-label={t('photos.unavailable')}>
           <Icon name="image-outline" size={28} color="fieldBorder" />

@@ -1,2 +1,2 @@
 export { HeroBalanceCard } from './balance/HeroBalanceCard';
-export { useOpenInvoices } from './queries';
+export { useBalance, useOpenInvoices } from './queries';

@@ -1,14 +1,20 @@
 import { getBangkokHour } from '@chaikha/domain';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, OfflineBanner, SkyGradient, Skyline, useTabHeaderControls } from '@/components';
+import { AppText, IconButton, OfflineBanner, SkyGradient, Skyline, useTabHeaderControls } from '@/components';
 import { HeroBalanceCard, useOpenInvoices } from '@/features/bills';
 import { HomeSwitcher } from '@/features/memberships';
+import { LatestAnnouncements } from '@/features/news';
 import { useCurrentTime } from '@/i18n';
 import { useHome, useSession } from '@/session';
 import { createStyles, radius, spacing } from '@/theme';
+
+import { ActivityCard } from './ActivityCard';
+import { HomeSummary } from './HomeSummary';
+import { Shortcuts } from './Shortcuts';
 
 const HERO_OVERLAP = 56;
 
@@ -31,8 +37,14 @@ export function DashboardScreen() {
     <View style={styles.screen}>
       <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
         <View style={styles.switcher}>
-          <HomeSwitcher variant="pill" />
+          <HomeSwitcher variant="pill" HomeSummary={HomeSummary} />
         </View>
+        <IconButton
+          icon="call"
+          variant="onHeader"
+          accessibilityLabel={t('dashboard.emergencyContacts')}
+          onPress={() => router.push({ pathname: '/news', params: { tab: 'contacts' } })}
+        />
         {inboxBell}
       </View>
       <OfflineBanner updatedAt={updatedAt} />
@@ -40,13 +52,16 @@ export function DashboardScreen() {
         <View style={styles.overscroll} />
         <View style={styles.hero}>
           <SkyGradient bottomColor="heroMiddle" />
-          <Skyline opacity={0.45} />
+          <Skyline style={styles.skyline} />
           <AppText role="heading" variant="title" color="onHeader" numberOfLines={2}>
             {t(`dashboard.greeting.${dayPeriod}`, { name: user.displayName.split(' ')[0] })}
           </AppText>
         </View>
         <View style={styles.cards}>
           <HeroBalanceCard />
+          <Shortcuts />
+          <ActivityCard />
+          <LatestAnnouncements />
         </View>
       </ScrollView>
     </View>
@@ -73,5 +88,6 @@ const useStyles = createStyles((colors) => ({
     borderBottomLeftRadius: radius.hero,
     borderBottomRightRadius: radius.hero,
   },
+  skyline: { top: 0, opacity: 0.45 },
   cards: { gap: spacing.md, marginTop: -HERO_OVERLAP, paddingHorizontal: spacing.lg },
 }));

@@ -9,6 +9,13 @@ export const dashboard = defineMessages({
     },
     shortcuts: { officeChat: 'Office chat', book: 'Book', vehicles: 'Vehicles', news: 'News', repairs: 'Repairs' },
     unread: '{{label}}, {{badge}} unread',
+    activityFailed: 'Packages, bookings or repairs may be missing here.',
+    summary: {
+      due: '{{amount}} due',
+      settled: 'Paid up',
+      packages_one: '{{count}} package',
+      packages_other: '{{count}} packages',
+    },
     emergencyContacts: 'Emergency Contacts',
   },
   th: {
@@ -25,6 +32,13 @@ export const dashboard = defineMessages({
       repairs: 'แจ้งซ่อม',
     },
     unread: '{{label}} ยังไม่อ่าน {{badge}}',
+    activityFailed: 'พัสดุ การจอง หรือการแจ้งซ่อมอาจแสดงไม่ครบ',
+    summary: {
+      due: 'ค้างชำระ {{amount}}',
+      settled: 'ไม่มียอดค้าง',
+      packages_one: 'พัสดุ {{count}} ชิ้น',
+      packages_other: 'พัสดุ {{count}} ชิ้น',
+    },
     emergencyContacts: 'เบอร์ฉุกเฉิน',
   },
 });

@@ -22,7 +22,8 @@ export function wrapOnSnapshot(onSnapshot: any) {
       }
       for (const document of snapshot.docs ?? [snapshot]) {
         const version = JSON.stringify(document.data() ?? null);
-        if (deliveredVersions.get(document.id) !== version) firestoreUsage.deliveredPaths.push(document.ref.parent.path);
+        if (deliveredVersions.get(document.id) !== version)
+          firestoreUsage.deliveredPaths.push(document.ref.parent.path);
         deliveredVersions.set(document.id, version);
       }
     }

@@ -42,7 +42,7 @@ class XhrWithFaults extends NodeXhr {
     if (this.fault === 'hang') return;
     openRequests.add(this as any);
     this.addEventListener('loadend', () => openRequests.delete(this as any));
-    super.send(body);
+    super.send(body || null);
     if (this.fault === 'drop_request') this._request.destroy(new Error('The request was dropped.'));
   }
 
@@ -54,7 +54,11 @@ class XhrWithFaults extends NodeXhr {
 }
 
 export function installNetwork() {
-  for (const [name, value] of Object.entries({ ...nodeClasses, fetch: fetchWithFaults, XMLHttpRequest: XhrWithFaults })) {
+  for (const [name, value] of Object.entries({
+    ...nodeClasses,
+    fetch: fetchWithFaults,
+    XMLHttpRequest: XhrWithFaults,
+  })) {
     Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
   }
 }

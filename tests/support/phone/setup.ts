@@ -15,7 +15,7 @@ trackTimers();
 setUpTests();
 // The SDK logs every lost connection, which these tests cause on purpose.
 setLogLevel('silent');
-configure({ asyncUtilTimeout: 45_000 });
+configure({ asyncUtilTimeout: Number(process.env.SCREEN_TIMEOUT_MS ?? 45_000) });
 
 beforeEach(() => {
   // Listeners update the screen at any moment, as on a phone, so updates cannot be wrapped in act().

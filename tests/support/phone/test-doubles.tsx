@@ -68,7 +68,13 @@ export function createDeviceDoubles(platform: string) {
     attachmentFiles: createMemoryFileStore((name) => `file:///documents/${name}`),
     cacheFiles: createMemoryFileStore((name) => `file:///cache/${name}`),
     connectivity: createConnectivity(),
-    device: { name: 'Test phone', platform, appVersion: '1.0.0', locale: 'en', getRandomBytes: randomBytes } as Services['device'],
+    device: {
+      name: 'Test phone',
+      platform,
+      appVersion: '1.0.0',
+      locale: 'en',
+      getRandomBytes: randomBytes,
+    } as Services['device'],
     photoPicker: {
       pick: jest.fn<any, any>(async () => [createPickedPhoto()]),
       recoverInterruptedPick: jest.fn<any, any>(async () => []),
@@ -86,7 +92,10 @@ export function createDeviceDoubles(platform: string) {
       playHaptic: jest.fn(),
     },
     brightness: { maximize: jest.fn(async () => restoreBrightness), restore: restoreBrightness },
-    biometrics: { getEnrolledType: jest.fn<any, any>(async () => null), authenticate: jest.fn<any, any>(async () => true) },
+    biometrics: {
+      getEnrolledType: jest.fn<any, any>(async () => null),
+      authenticate: jest.fn<any, any>(async () => true),
+    },
     screenPrivacy: { setAppSwitcherHidden: jest.fn<any, any>(async () => {}) },
     DateTimePicker: TestDateTimePicker,
   };

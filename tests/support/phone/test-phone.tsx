@@ -45,7 +45,7 @@ export function createPhone() {
 
     /** Signs in from Welcome, without the e-mailed code. */
     async signIn({ email }: { email: string }) {
-      await screen.findByRole('header', { name: 'Chaikha' });
+      await screen.findByRole('heading', { name: 'Chaikha' });
       await signInWithoutCode(services, email);
     },
 

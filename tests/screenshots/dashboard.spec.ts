@@ -1,0 +1,21 @@
+import { DEMO_RESIDENTS } from '../../dev/seed/accounts';
+import { createResidentWithHome } from '../support';
+import { captureScreens, captureStates, signIn } from '../support/browser';
+
+captureScreens('Home', async ({ page, t, capture }) => {
+  await signIn(page, DEMO_RESIDENTS[0].email);
+  await page.getByText('฿3,000.00').waitFor();
+  await capture('home');
+
+  await page.getByRole('button', { name: t('memberships.switcher.open', { home: '' }) }).click();
+  await capture('home-switcher');
+});
+
+captureStates('Home states', async ({ page, t, capture }) => {
+  await signIn(page, (await createResidentWithHome()).email);
+  await page.getByText(t('bills.balance.settled')).waitFor();
+  await capture('home-empty');
+
+  await page.context().setOffline(true);
+  await capture('home-offline');
+});

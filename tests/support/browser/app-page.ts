@@ -1,0 +1,55 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+
+import { FUNCTIONS_URL } from '../emulators';
+
+// Raised in the browser preview only, by libraries and by Chromium; none can occur on a phone.
+const PREVIEW_ONLY_MESSAGES = [
+  /props\.pointerEvents is deprecated/,
+  /"shadow\*" style props are deprecated/,
+  /`useNativeDriver` is not supported/,
+  /BackHandler is not supported on web/,
+  /Failed to load resource/,
+  /@firebase\/firestore.*(transport errored|Could not reach)/s,
+];
+
+/** Every test fails on an uncaught error, or on a console warning or error. */
+export const test = baseTest.extend({
+  page: async ({ page }, provide) => {
+    const problems: string[] = [];
+    page.on('pageerror', (error) => problems.push(String(error.stack)));
+    page.on('console', (message) => {
+      const isProblem = ['warning', 'error'].includes(message.type());
+      if (isProblem && !PREVIEW_ONLY_MESSAGES.some((pattern) => pattern.test(message.text())))
+        problems.push(message.text());
+    });
+    // Silences Metro's sockets, so that neither an edit nor going offline reloads the page in the middle of a test.
+    await page.routeWebSocket(/\/(hot|message)/, () => {});
+    await provide(page);
+    expect(problems).toEqual([]);
+  },
+});
+
+/** Opens the app and signs in with the dev entry's one-tap button, as `email` instead of the demo resident. */
+export async function signIn(page: Page, email: string) {
+  await page.route(`${FUNCTIONS_URL}/signInForDevelopment`, (route) => {
+    const { data } = route.request().postDataJSON();
+    return route.continue({ postData: { data: { ...data, email } } });
+  });
+  await page.goto('/');
+  await page.getByTestId('demo-sign-in').click();
+  await expect(page.getByTestId('demo-sign-in')).toBeHidden();
+}
+
+/** Follows a link inside the running app, without loading the bundle again. */
+export async function openRoute(page: Page, path: string) {
+  await page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+}
+
+export async function chooseFiles(page: Page, buttonName: string, files: Parameters<Page['setInputFiles']>[1]) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: buttonName }).click();
+  await (await fileChooser).setFiles(files);
+}

@@ -1,0 +1,2 @@
+export * from './app-page';
+export * from './screenshots';
