@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import type { Services } from '@/services';
 
 import { getPorts } from '../environment';
+import { createPollingPushGateway } from '../push/polling-push-gateway';
 import { connectToEmulators, DEMO_FIREBASE_OPTIONS } from './emulators';
 
 // Each is loaded only on its own platform, because it imports modules that throw on the other.
@@ -19,5 +20,7 @@ export async function createDevelopmentServices(): Promise<Services> {
   const ports = getPorts(Number(bundleUrl.port) - getPorts(0).preview);
 
   const services = await createPlatformServices();
-  return { ...services, backend: connectToEmulators(services.backend, bundleUrl.hostname, ports) };
+  const backend = connectToEmulators(services.backend, bundleUrl.hostname, ports);
+  // Only delivery is replaced: the platform's gateway still shows the alerts and reports their taps.
+  return { ...services, backend, pushGateway: createPollingPushGateway(backend, services.pushGateway) };
 }

@@ -5,8 +5,10 @@ import { browserLocalPersistence } from 'firebase/auth';
 
 import type { Connectivity, LocalFile, Services } from '@/services';
 import { createBackend } from '@/services/backend';
+import { createInboxPushGateway } from '@/services/inbox-push-gateway';
 
 import { createMemoryFileStore } from '../app/memory-file-store';
+import { createBannerAlerts } from './banner-alerts';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { photoPicker } from './photo-picker';
 
@@ -32,8 +34,9 @@ const connectivity: Connectivity = {
 
 /** Stand-ins for the phone's services. Files live in memory, so a reload drops downloads and draft photos. */
 export function createBrowserServices(firebaseOptions: FirebaseOptions): Services {
+  const backend = createBackend(initializeApp(firebaseOptions), browserLocalPersistence);
   return {
-    backend: createBackend(initializeApp(firebaseOptions), browserLocalPersistence),
+    backend,
     storage: AsyncStorage,
     secureStorage: AsyncStorage,
     attachmentFiles: createMemoryFileStore(createBlobUrl),
@@ -62,6 +65,7 @@ export function createBrowserServices(firebaseOptions: FirebaseOptions): Service
     brightness: { maximize: async () => async () => {} },
     biometrics: { getEnrolledType: async () => 'fingerprint', authenticate: async ({ prompt }) => confirm(prompt) },
     screenPrivacy: { setAppSwitcherHidden: async () => {} },
+    pushGateway: createInboxPushGateway(backend, createBannerAlerts()),
     DateTimePicker: BrowserDateTimePicker,
   };
 }

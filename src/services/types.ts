@@ -4,6 +4,8 @@ import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 import type { ComponentType } from 'react';
 
+import type { PushGateway } from './push';
+
 export interface Backend {
   auth: Auth;
   firestore: Firestore;
@@ -127,5 +129,6 @@ export interface Services {
   brightness: Brightness;
   biometrics: Biometrics;
   screenPrivacy: ScreenPrivacy;
+  pushGateway: PushGateway;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -15,6 +15,7 @@ import { Platform } from 'react-native';
 
 import { createAuthStorage } from '../auth-storage';
 import { createBackend } from '../backend';
+import { createInboxPushGateway } from '../inbox-push-gateway';
 import type { KeyValueStorage, Services, SystemActions } from '../types';
 import { biometrics } from './biometrics';
 import { brightness, screenPrivacy } from './display';
@@ -22,6 +23,7 @@ import { fileExporter } from './file-exporter';
 import { createFileStore } from './file-store';
 import { PhoneDateTimePicker } from './PhoneDateTimePicker';
 import { photoPicker } from './photo-picker';
+import { createSystemAlerts } from './system-alerts';
 
 // A token refresh may write while the phone is locked, and a backup must not carry the session to another phone.
 const SECURE_STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -44,8 +46,11 @@ export function createPhoneServices(firebaseOptions: FirebaseOptions): Services 
   // By default NetInfo polls a Google address on iOS. The session listener already shows whether our server answers.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
+  const authPersistence = getReactNativePersistence(createAuthStorage(secureStorage));
+  const backend = createBackend(initializeApp(firebaseOptions), authPersistence);
+
   return {
-    backend: createBackend(initializeApp(firebaseOptions), getReactNativePersistence(createAuthStorage(secureStorage))),
+    backend,
     storage: AsyncStorage,
     secureStorage,
     attachmentFiles: createFileStore(Paths.document, 'attachments'),
@@ -66,6 +71,7 @@ export function createPhoneServices(firebaseOptions: FirebaseOptions): Services 
     brightness,
     biometrics,
     screenPrivacy,
+    pushGateway: createInboxPushGateway(backend, createSystemAlerts()),
     DateTimePicker: PhoneDateTimePicker,
   };
 }

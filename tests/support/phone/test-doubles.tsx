@@ -5,6 +5,7 @@ import type { DateTimePickerProps, PickedPhoto, Services } from '@/services';
 
 import { createMemoryFileStore } from '../../../dev/app/memory-file-store';
 import { createSlipJpeg } from '../images';
+import { createPushDoubles } from './push-doubles';
 
 function createStorage(validateEntry: (key: string, value?: string) => void = () => {}) {
   const items = new Map<string, string>();
@@ -97,6 +98,7 @@ export function createDeviceDoubles(platform: string) {
       authenticate: jest.fn<any, any>(async () => true),
     },
     screenPrivacy: { setAppSwitcherHidden: jest.fn<any, any>(async () => {}) },
+    ...createPushDoubles(),
     DateTimePicker: TestDateTimePicker,
   };
 }

@@ -3,7 +3,7 @@ import { initializeApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 
-import type { Services } from '@/services';
+import type { Backend, PushGateway, Services, SystemAlerts } from '@/services';
 import { createAuthStorage } from '@/services/auth-storage';
 import { createBackend } from '@/services/backend';
 import { Root } from '@/shell/Root';
@@ -20,8 +20,13 @@ import { closeApp, registerRunningApp } from './running-app';
 import { prepareLaunch } from './system-events';
 import { createDeviceDoubles } from './test-doubles';
 
+interface PhoneOptions {
+  /** By default the phone receives only what a test passes to `phone.push.receive`. */
+  createPushGateway?(backend: Backend, alerts: SystemAlerts): PushGateway;
+}
+
 /** A phone with the real app on it, connected to the emulators. One phone's app runs at a time. */
-export function createPhone() {
+export function createPhone({ createPushGateway }: PhoneOptions = {}) {
   const doubles = createDeviceDoubles(Platform.OS);
   // Firebase Auth files its stored user under the app's name.
   const appName = createId();
@@ -37,7 +42,8 @@ export function createPhone() {
       await closeApp();
       const firebaseApp = initializeApp(DEMO_FIREBASE_OPTIONS, appName);
       const backend = createBackend(firebaseApp, getReactNativePersistence(createAuthStorage(doubles.secureStorage)));
-      services = { ...doubles, backend: connectToEmulators(backend, LOOPBACK_HOST, ports) };
+      const pushGateway = createPushGateway?.(backend, doubles.pushGateway) ?? doubles.pushGateway;
+      services = { ...doubles, pushGateway, backend: connectToEmulators(backend, LOOPBACK_HOST, ports) };
       firestoreUsage.deliveredPaths = [];
       prepareLaunch(launchUrl);
       registerRunningApp({ firebaseApp, unmount: render(<Root services={services} />).unmount });
