@@ -1,0 +1,2 @@
+export { useWaitingPackages } from './queries';
+export { WaitingPackagesRow } from './WaitingPackagesRow';
