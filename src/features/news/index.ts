@@ -1,1 +1,1 @@
-export const LatestAnnouncements = () => null;
+export { LatestAnnouncements } from './LatestAnnouncements';

@@ -1,0 +1,1 @@
+export { VehicleVisitScreen as default } from '@/features/vehicles/VehicleVisitScreen';

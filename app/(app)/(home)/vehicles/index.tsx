@@ -1,0 +1,1 @@
+export { VehicleVisitsScreen as default } from '@/features/vehicles/VehicleVisitsScreen';

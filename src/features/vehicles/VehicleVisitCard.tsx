@@ -1,0 +1,55 @@
+import { formatClockTime, getDateKey, type VehicleVisit } from '@chaikha/domain';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Icon, RowCard, Touchable } from '@/components';
+import { useDateFormatter } from '@/i18n';
+import { spacing } from '@/theme';
+
+import { LicensePlate } from './LicensePlate';
+import { VisitStatusChip } from './VisitStatusChip';
+
+export function VehicleVisitCard({ visit }: { visit: VehicleVisit }) {
+  const { t } = useTranslation();
+  const { formatShortDate } = useDateFormatter();
+  const { entryAt, exitAt } = visit;
+
+  function formatExit(time: number): string {
+    const isEntryDay = getDateKey(time) === getDateKey(entryAt);
+    const clockTime = formatClockTime(time);
+    return t('vehicles.out', { time: isEntryDay ? clockTime : `${formatShortDate(time)} ${clockTime}` });
+  }
+
+  const entryText = t('vehicles.in', { time: formatClockTime(entryAt) });
+  return (
+    <RowCard>
+      <Touchable
+        onPress={() => router.push({ pathname: '/vehicles/[visitId]', params: { visitId: visit.id } })}
+        style={styles.row}
+      >
+        <View style={styles.plate}>
+          <LicensePlate plate={visit.plate} />
+        </View>
+        <View style={styles.times}>
+          <AppText variant="caption">{exitAt ? `${entryText} · ${formatExit(exitAt)}` : entryText}</AppText>
+          {!exitAt && <VisitStatusChip visit={visit} />}
+        </View>
+        {exitAt ? <Icon name="chevron-forward" size={18} color="muted" /> : null}
+      </Touchable>
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  plate: { minWidth: 104, maxWidth: '48%' },
+  times: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});
