@@ -1,0 +1,2 @@
+export { InboxBell } from './inbox/InboxBell';
+export { PushListener } from './push/PushListener';
