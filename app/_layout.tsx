@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { AppStack, ToastHost } from '@/components';
+import { LockGate } from '@/features/lock';
 import { useClientSelector } from '@/store';
 
 export { CrashScreen as ErrorBoundary } from '@/shell/CrashScreen';
@@ -19,15 +20,17 @@ export default function RootLayout() {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <StatusBar style="light" />
-        <AppStack>
-          <Stack.Protected guard={isSignedIn}>
-            <Stack.Screen name="(app)" />
-          </Stack.Protected>
-          <Stack.Protected guard={!isSignedIn}>
-            <Stack.Screen name="(auth)" />
-          </Stack.Protected>
-        </AppStack>
-        <ToastHost />
+        <LockGate>
+          <AppStack>
+            <Stack.Protected guard={isSignedIn}>
+              <Stack.Screen name="(app)" />
+            </Stack.Protected>
+            <Stack.Protected guard={!isSignedIn}>
+              <Stack.Screen name="(auth)" />
+            </Stack.Protected>
+          </AppStack>
+          <ToastHost />
+        </LockGate>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

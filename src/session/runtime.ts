@@ -6,12 +6,12 @@ import {
   createConnectionMonitor,
   createListenerRegistry,
   createMediaStore,
-  createObservable,
   createQueryClient,
 } from '@/api';
 import type { Services } from '@/services';
 import { createClientStore } from '@/store';
 
+import { createLockController } from './lock-controller';
 import { createSessionController } from './session-controller';
 
 /** Builds the app's long-lived objects from local storage alone. Nothing listens until `start` is called. */
@@ -27,16 +27,19 @@ export async function loadRuntime(services: Services) {
     connection: createConnectionMonitor(backend, services.connectivity),
   };
   const sessionController = createSessionController({ services, api, store, queryClient });
+  const lockController = createLockController({ services, store, signOut: sessionController.signOut });
 
   const persistor = await rehydration;
   await sessionController.restore();
+  await lockController.restore();
 
   /** Returns the function that stops the runtime. */
   function start(): () => void {
     const stopConnectionMonitor = api.connection.start();
     const stopSessionController = sessionController.start();
     const appStateSubscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') sessionController.reopenListeners();
+      lockController.handleAppState(state);
+      if (state === 'active') sessionController.handleForeground();
     });
     return () => {
       appStateSubscription.remove();
@@ -45,7 +48,8 @@ export async function loadRuntime(services: Services) {
     };
   }
 
-  return { api, isLocked: createObservable(false), store, persistor, queryClient, sessionController, start };
+  const { isLocked } = lockController;
+  return { api, isLocked, store, persistor, queryClient, sessionController, lockController, start };
 }
 
 export type Runtime = Awaited<ReturnType<typeof loadRuntime>>;

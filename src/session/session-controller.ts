@@ -1,7 +1,7 @@
-import type { Membership } from '@chaikha/domain';
+import { type Membership, MINUTE_MS } from '@chaikha/domain';
 import type { QueryClient } from '@tanstack/react-query';
 import { onAuthStateChanged, signOut as signOutOfFirebase, type User as AuthUser } from 'firebase/auth';
-import { doc, onSnapshot } from 'firebase/firestore';
+import { doc, onSnapshot, serverTimestamp, updateDoc } from 'firebase/firestore';
 
 import { type Api, applyTimeout, createCachePersister, removeFiles } from '@/api';
 import type { Services } from '@/services';
@@ -16,6 +16,7 @@ import {
 } from '@/store';
 
 const SIGN_OUT_REQUEST_TIMEOUT_MS = 5000;
+const LAST_SEEN_INTERVAL_MS = 15 * MINUTE_MS;
 
 /** The secure-storage key of the app lock. It belongs to the session, and is erased with it. */
 export const LOCK_STORAGE_KEY = 'app-lock';
@@ -38,16 +39,19 @@ export function createSessionController({ services, api, store, queryClient }: D
   let stopSessionListener: (() => void) | undefined;
   /** Set while this device's own request is deleting the session. */
   let expectedSignOutReason: SignOutReason | null = null;
+  let lastSeenWrittenAt = 0;
 
   function stopListeners() {
     stopSessionListener?.();
     api.listeners.stopAll();
   }
 
-  async function eraseSessionData() {
+  async function eraseSessionData(authSignOut?: Promise<void>) {
     removeFiles(services.attachmentFiles);
     removeFiles(services.cacheFiles);
-    await Promise.all([cachePersister.erase(), services.secureStorage.removeItem(LOCK_STORAGE_KEY)]);
+    await Promise.all([cachePersister.erase(), authSignOut]);
+    // Last, so that killing the app during a sign-out cannot leave a session without its lock.
+    await services.secureStorage.removeItem(LOCK_STORAGE_KEY);
   }
 
   async function endLocalSession(reason: SignOutReason) {
@@ -55,7 +59,7 @@ export function createSessionController({ services, api, store, queryClient }: D
     stopListeners();
     api.connection.reportServerResponse();
     store.dispatch(signedOut(reason));
-    await Promise.all([eraseSessionData(), signOutOfFirebase(auth)]);
+    await eraseSessionData(signOutOfFirebase(auth));
   }
 
   function handleSessionEnded() {
@@ -77,9 +81,23 @@ export function createSessionController({ services, api, store, queryClient }: D
     );
   }
 
+  function updateLastSeen({ deviceId }: SessionIdentity) {
+    if (Math.abs(Date.now() - lastSeenWrittenAt) < LAST_SEEN_INTERVAL_MS) return;
+    lastSeenWrittenAt = Date.now();
+    // Refused when the session has ended, which the session listener reports.
+    void Promise.allSettled([updateDoc(doc(firestore, 'devices', deviceId), { lastSeen: serverTimestamp() })]);
+  }
+
+  function resumeSession(identity: SessionIdentity) {
+    listenToSession(identity);
+    updateLastSeen(identity);
+  }
+
   async function beginSession(user: AuthUser) {
     const { claims } = await user.getIdTokenResult();
     const identity = { userId: user.uid, sessionId: String(claims.sessionId), deviceId: String(claims.deviceId) };
+    // The server has just set lastSeen.
+    lastSeenWrittenAt = Date.now();
     cachePersister.start(identity.userId);
     store.dispatch(signedIn(identity));
     listenToSession(identity);
@@ -87,7 +105,7 @@ export function createSessionController({ services, api, store, queryClient }: D
 
   function handleAuthState(user: AuthUser | null, isRestored: boolean) {
     const identity = getIdentity();
-    if (identity) return user?.uid === identity.userId ? listenToSession(identity) : handleSessionEnded();
+    if (identity) return user?.uid === identity.userId ? resumeSession(identity) : handleSessionEnded();
     // A user without a stored identity at launch is left over in the keychain from before a reinstall.
     if (user) void (isRestored ? signOutOfFirebase(auth) : beginSession(user));
   }
@@ -136,9 +154,11 @@ export function createSessionController({ services, api, store, queryClient }: D
       };
     },
 
-    reopenListeners() {
+    handleForeground() {
       const identity = getIdentity();
-      if (identity && auth.currentUser && !api.connection.isOnline.get()) listenToSession(identity);
+      if (!identity || !auth.currentUser) return;
+      if (api.connection.isOnline.get()) updateLastSeen(identity);
+      else listenToSession(identity);
       api.listeners.restartFailedListeners();
     },
 

@@ -1,0 +1,2 @@
+export { useLockModeLabel } from './lock-hooks';
+export { LockGate } from './LockGate';

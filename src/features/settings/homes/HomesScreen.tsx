@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button, DetailScreen, RowCard, ScrollContent } from '@/components';
+import { useSession } from '@/session';
+
+import { HomeRow } from './HomeRow';
+
+export function HomesScreen() {
+  const { t } = useTranslation();
+  const { memberships } = useSession();
+  return (
+    <DetailScreen title={t('settings.homes.title')}>
+      <ScrollContent>
+        <RowCard>
+          {memberships.map((home) => (
+            <HomeRow
+              key={home.id}
+              home={home}
+              onPress={() => router.push({ pathname: '/homes/[membershipId]', params: { membershipId: home.id } })}
+            />
+          ))}
+        </RowCard>
+        <Button
+          variant="secondary"
+          icon="add"
+          label={t('memberships.switcher.add')}
+          onPress={() => router.push('/join-home')}
+        />
+      </ScrollContent>
+    </DetailScreen>
+  );
+}

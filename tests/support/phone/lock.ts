@@ -1,0 +1,6 @@
+import { press } from './actions';
+
+/** Taps `pin` on the keypad. */
+export async function enterPin(pin: string) {
+  for (const digit of pin) await press(digit);
+}
