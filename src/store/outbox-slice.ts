@@ -21,12 +21,14 @@ export const outboxSlice = createSlice({
   name: 'outbox',
   initialState: [] as QueuedMessage[],
   reducers: {
-    messageQueued(state, action: PayloadAction<QueuedMessage>) {
-      state.push(action.payload);
-    },
-    messageRefusalChanged(state, action: PayloadAction<Pick<QueuedMessage, 'id' | 'refusalReason'>>) {
+    /** Queuing an id again, as Retry does, moves that message to the end. */
+    messageQueued: (state, { payload }: PayloadAction<Omit<QueuedMessage, 'refusalReason'>>) => [
+      ...state.filter(({ id }) => id !== payload.id),
+      { ...payload, refusalReason: null },
+    ],
+    messageRefused(state, action: PayloadAction<{ id: string; reason: ErrorReason }>) {
       const message = state.find(({ id }) => id === action.payload.id);
-      if (message) message.refusalReason = action.payload.refusalReason;
+      if (message) message.refusalReason = action.payload.reason;
     },
     messageDequeued: (state, action: PayloadAction<string>) => state.filter(({ id }) => id !== action.payload),
   },
@@ -36,4 +38,4 @@ export const outboxSlice = createSlice({
     ),
 });
 
-export const { messageQueued, messageRefusalChanged, messageDequeued } = outboxSlice.actions;
+export const { messageQueued, messageRefused, messageDequeued } = outboxSlice.actions;

@@ -1,3 +1,120 @@
 import { defineMessages } from '../define-messages';
 
-export const moderation = defineMessages({ en: {}, th: {} });
+export const moderation = defineMessages({
+  en: {
+    office: 'Office',
+    formerResident: 'Former resident',
+    options: {
+      post: 'Options for {{name}}’s post',
+      comment: 'Options for {{name}}’s comment',
+      message: 'Options for {{name}}’s message',
+    },
+    needsConnection: 'Available when you’re back online',
+    copy: { action: 'Copy text', done: 'Copied' },
+    hidden: { title: 'Hidden pending review', message: 'This was reported. Only you and the office can see it.' },
+    report: {
+      action: 'Report',
+      title: 'What’s wrong with it?',
+      message: 'The office will review it. The author won’t see who reported it.',
+      reasons: {
+        spam: 'Spam or advertising',
+        harassment: 'Harassment or hate',
+        explicit: 'Explicit or violent content',
+        privacy: 'Someone’s private information',
+        scam: 'Scam or false information',
+        other: 'Something else',
+      },
+      submit: 'Send report',
+      done: 'Report sent to the office',
+    },
+    block: {
+      action: 'Block user',
+      title: 'Block {{name}}?',
+      message: 'You won’t see their posts, comments or messages. They won’t be told, and you can undo it in Settings.',
+      confirm: 'Block',
+      done: '{{name}} is blocked',
+    },
+    delete: {
+      confirm: 'Delete',
+      post: {
+        action: 'Delete post',
+        title: 'Delete this post?',
+        message: 'Its photos and comments will be deleted too. This can’t be undone.',
+        done: 'Post deleted',
+      },
+      comment: {
+        action: 'Delete comment',
+        title: 'Delete this comment?',
+        message: 'It will be removed for everyone. This can’t be undone.',
+        done: 'Comment deleted',
+      },
+    },
+    blockedUsers: {
+      title: 'Blocked users',
+      explanation: 'You don’t see these people’s posts, comments or messages. They aren’t told.',
+      emptyTitle: 'No blocked users',
+      emptyMessage: 'To block someone, tap “…” on their post, comment or message.',
+      unblock: 'Unblock',
+      unblockUser: 'Unblock {{name}}',
+      done: '{{name}} is unblocked',
+    },
+  },
+  th: {
+    office: 'นิติบุคคล',
+    formerResident: 'อดีตผู้พักอาศัย',
+    options: {
+      post: 'ตัวเลือกสำหรับโพสต์ของ {{name}}',
+      comment: 'ตัวเลือกสำหรับความคิดเห็นของ {{name}}',
+      message: 'ตัวเลือกสำหรับข้อความของ {{name}}',
+    },
+    needsConnection: 'ใช้ได้เมื่อกลับมาออนไลน์',
+    copy: { action: 'คัดลอกข้อความ', done: 'คัดลอกแล้ว' },
+    hidden: { title: 'ถูกซ่อนระหว่างรอตรวจสอบ', message: 'มีผู้รายงานเนื้อหานี้ ขณะนี้เห็นเฉพาะคุณกับนิติบุคคล' },
+    report: {
+      action: 'รายงาน',
+      title: 'เนื้อหานี้มีปัญหาอะไร',
+      message: 'นิติบุคคลจะตรวจสอบ โดยเจ้าของเนื้อหาจะไม่เห็นว่าใครรายงาน',
+      reasons: {
+        spam: 'สแปมหรือโฆษณา',
+        harassment: 'คุกคามหรือสร้างความเกลียดชัง',
+        explicit: 'เนื้อหาลามกหรือรุนแรง',
+        privacy: 'เปิดเผยข้อมูลส่วนตัวของผู้อื่น',
+        scam: 'หลอกลวงหรือข้อมูลเท็จ',
+        other: 'เรื่องอื่น ๆ',
+      },
+      submit: 'ส่งรายงาน',
+      done: 'ส่งรายงานถึงนิติบุคคลแล้ว',
+    },
+    block: {
+      action: 'บล็อกผู้ใช้',
+      title: 'บล็อก {{name}}?',
+      message: 'คุณจะไม่เห็นโพสต์ ความคิดเห็น และข้อความของคนนี้ โดยเขาจะไม่ทราบ เลิกบล็อกได้ในการตั้งค่า',
+      confirm: 'บล็อก',
+      done: 'บล็อก {{name}} แล้ว',
+    },
+    delete: {
+      confirm: 'ลบ',
+      post: {
+        action: 'ลบโพสต์',
+        title: 'ลบโพสต์นี้?',
+        message: 'รูปและความคิดเห็นในโพสต์จะถูกลบด้วย และกู้คืนไม่ได้',
+        done: 'ลบโพสต์แล้ว',
+      },
+      comment: {
+        action: 'ลบความคิดเห็น',
+        title: 'ลบความคิดเห็นนี้?',
+        message: 'ทุกคนจะไม่เห็นความคิดเห็นนี้อีก และกู้คืนไม่ได้',
+        done: 'ลบความคิดเห็นแล้ว',
+      },
+    },
+    blockedUsers: {
+      title: 'ผู้ใช้ที่ถูกบล็อก',
+      explanation: 'คุณจะไม่เห็นโพสต์ ความคิดเห็น และข้อความของคนเหล่านี้ โดยเขาจะไม่ทราบ',
+      emptyTitle: 'ยังไม่ได้บล็อกใคร',
+      emptyMessage: 'หากต้องการบล็อก ให้แตะ “…” ที่โพสต์ ความคิดเห็น หรือข้อความของคนนั้น',
+      unblock: 'เลิกบล็อก',
+      unblockUser: 'เลิกบล็อก {{name}}',
+      done: 'เลิกบล็อก {{name}} แล้ว',
+    },
+  },
+});

@@ -1,0 +1,1 @@
+export { OfficeChatScreen as default } from '@/features/chat/OfficeChatScreen';

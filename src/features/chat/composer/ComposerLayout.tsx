@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles } from '@/theme';
+
+interface ComposerLayoutProps {
+  composer: ReactNode;
+  /** A tab bar already keeps the composer clear of the home indicator. */
+  hasTabBar?: boolean;
+  children: ReactNode;
+}
+
+/** A list above a composer. The list shrinks for the keyboard, where a sticky footer would slide over its last rows. */
+export function ComposerLayout({ composer, hasTabBar = false, children }: ComposerLayoutProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  return (
+    <KeyboardAvoidingView behavior="padding" automaticOffset keyboardVerticalOffset={-bottomInset} style={styles.fill}>
+      <View style={styles.fill}>{children}</View>
+      {composer ? <View style={[styles.footer, { paddingBottom: bottomInset }]}>{composer}</View> : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  fill: { flex: 1 },
+  footer: { borderTopWidth: 1, borderTopColor: colors.hairline, backgroundColor: colors.card },
+}));

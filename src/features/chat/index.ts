@@ -1,0 +1,2 @@
+export { OutboxSender } from './outbox/OutboxSender';
+export { useOfficeChatUnreadCount } from './unread';

@@ -1,0 +1,161 @@
+import { DAY_MS, getOfficeChatId } from '@chaikha/domain';
+import { screen } from '@testing-library/react-native';
+
+import {
+  createEstate,
+  createResidentWithHome,
+  deleteDocument,
+  joinHome,
+  setDocument,
+  updateDocument,
+  waitForDocuments,
+} from '@tests/support';
+import { injectFault, launchAs, openLink, press, typeInto, waitForAbsence } from '@tests/support/phone';
+
+async function openOfficeChat() {
+  const resident = await createResidentWithHome();
+  const phone = await launchAs(resident);
+  await press('Office chat');
+  await screen.findByText('No messages yet');
+  return { resident, phone, chatId: getOfficeChatId(resident.membershipId) };
+}
+
+async function sendText(text: string) {
+  await typeInto('Message', text);
+  await press('Send');
+  await screen.findByText(text);
+}
+
+async function attachPhoto() {
+  await press('Add photos');
+  await press('Choose from gallery');
+  await screen.findByRole('button', { name: 'Remove photo 1' });
+}
+
+/** Oldest first. */
+async function waitForMessages(chatId: string, minCount: number) {
+  const messages = await waitForDocuments(`chats/${chatId}/messages`, {}, minCount);
+  return messages.sort((first, second) => first.createdAt.toMillis() - second.createdAt.toMillis());
+}
+
+const getTexts = (messages: any[]) => messages.map(({ text }) => text);
+
+test('messages queued offline survive a restart with their photos, and are sent in order on reconnect', async () => {
+  const { phone, chatId } = await openOfficeChat();
+  phone.setOnline(false);
+  await attachPhoto();
+  await sendText('First');
+  await sendText('Second');
+  await phone.waitForStoredText('Second');
+
+  await phone.launch('chaikha://office-chat');
+  await screen.findByText('Sends when you’re back online');
+  phone.setOnline(true);
+
+  expect(await waitForMessages(chatId, 2)).toMatchObject([
+    { text: 'First', photoKeys: [expect.any(String)] },
+    { text: 'Second', photoKeys: [] },
+  ]);
+});
+
+test('a restart while sending delivers each message once, in order, to its own home’s chat', async () => {
+  const { resident, phone, chatId } = await openOfficeChat();
+  const otherMembershipId = await joinHome(resident, (await createEstate({ unitLabel: 'Z-9' })).unitId);
+  const liftFault = injectFault(':commit', 'drop_response', Infinity);
+  const liftReadFault = injectFault(':batchGet', 'drop_request', Infinity);
+  await sendText('First');
+  await sendText('Second');
+  await press('Back');
+  await press(/Switch home/);
+  await press(/Z-9/, 'radio');
+  await press('Office chat');
+  await sendText('Other home');
+  await phone.waitForStoredText('Other home');
+  liftReadFault();
+  await waitForMessages(chatId, 1);
+
+  await phone.launch();
+  liftFault();
+
+  expect(getTexts(await waitForMessages(chatId, 2))).toEqual(['First', 'Second']);
+  expect(getTexts(await waitForMessages(getOfficeChatId(otherMembershipId), 1))).toEqual(['Other home']);
+});
+
+test.each(['drop_request', 'drop_response'] as const)('after %s, messages arrive once and in order', async (fault) => {
+  const { chatId } = await openOfficeChat();
+  injectFault(':commit', fault);
+
+  await sendText('First');
+  await sendText('Second');
+
+  expect(getTexts(await waitForMessages(chatId, 2))).toEqual(['First', 'Second']);
+  await waitForAbsence('Sending…');
+  expect(screen.getAllByText('First')).toHaveLength(1);
+});
+
+test('a request that hangs times out, and the message is sent again', async () => {
+  const { chatId } = await openOfficeChat();
+  injectFault(':commit', 'hang');
+
+  await sendText('Hello');
+
+  expect(getTexts(await waitForMessages(chatId, 1))).toEqual(['Hello']);
+  await waitForAbsence('Sending…');
+});
+
+test('a sent message stays on screen while the listener has not delivered it', async () => {
+  await openOfficeChat();
+  injectFault('/Listen/channel', 'drop_request', Infinity);
+  await openLink('chaikha://community?tab=room');
+  await screen.findByTestId('skeleton');
+
+  await sendText('Hello');
+  await waitForAbsence('Sending…');
+
+  expect(screen.getByText('Hello')).toBeOnTheScreen();
+  expect(screen.getByText(/^\d\d:\d\d$/)).toBeOnTheScreen();
+});
+
+test('a message carries the name that the author has when it is sent', async () => {
+  const { resident, phone, chatId } = await openOfficeChat();
+  phone.setOnline(false);
+  await sendText('Hello');
+
+  await updateDocument(`users/${resident.userId}`, { displayName: 'Renamed' });
+  phone.setOnline(true);
+
+  expect(await waitForMessages(chatId, 1)).toMatchObject([{ authorName: 'Renamed' }]);
+});
+
+describe('a refused message', () => {
+  async function sendRefusedMessage() {
+    const chat = await openOfficeChat();
+    const counterPath = `uploadCounters/${chat.resident.userId}`;
+    await setDocument(counterPath, { count: 100, expiresAt: new Date(Date.now() + DAY_MS) });
+    await attachPhoto();
+    await sendText('With a photo');
+    await screen.findByText(/today’s limit of 100 photos/);
+    return { ...chat, liftQuota: () => deleteDocument(counterPath) };
+  }
+
+  test('does not block the next one, and is sent on Retry', async () => {
+    const { chatId, liftQuota } = await sendRefusedMessage();
+    await sendText('Text only');
+    await waitForMessages(chatId, 1);
+
+    await liftQuota();
+    await press('Retry');
+
+    expect(getTexts(await waitForMessages(chatId, 2))).toEqual(['Text only', 'With a photo']);
+  });
+
+  test('is removed by Delete after a confirmation', async () => {
+    await sendRefusedMessage();
+
+    await press('Delete');
+    await screen.findByText('Delete this message?');
+    await press('Delete');
+
+    expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
+  });
+});

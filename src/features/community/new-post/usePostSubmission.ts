@@ -1,0 +1,34 @@
+import { postSchema } from '@chaikha/domain';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { useApi } from '@/api';
+import type { ContentDraft, ContentSubmission } from '@/features/chat/composer/useContentDraft';
+import { createContent } from '@/features/moderation/content-writes';
+import { useHome, useProjectDocument, useSession } from '@/session';
+
+export function usePostSubmission(draft: ContentDraft) {
+  const { firestore, mediaStore } = useApi();
+  const { userId: authorId } = useSession();
+  const { id: membershipId, projectId } = useHome();
+  const [uploadedKeys, setUploadedKeys] = useState<string[]>([]);
+
+  const mutation = useMutation({
+    async mutationFn({ id, text, photoKeys }: ContentSubmission) {
+      for (const key of photoKeys.filter((photoKey) => !uploadedKeys.includes(photoKey))) {
+        await mediaStore.upload(key, 'post', membershipId);
+        setUploadedKeys((keys) => [...keys, key]);
+      }
+      await createContent(firestore, `posts/${id}`, { authorId, projectId, text, photoKeys, commentCount: 0 });
+    },
+  });
+
+  // The document shows the commit even when the response was lost, or the app was closed before it came.
+  const storedPost = useProjectDocument('posts', draft.id ?? '', postSchema).data;
+
+  return {
+    mutation,
+    uploadedCount: draft.photoKeys.filter((key) => uploadedKeys.includes(key)).length,
+    isPublished: mutation.isSuccess || !!storedPost,
+  };
+}

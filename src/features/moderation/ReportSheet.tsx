@@ -1,0 +1,60 @@
+import { type ContentType, getContentReportId } from '@chaikha/domain';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useApi, useIsOnline } from '@/api';
+import { AppText, Button, ChoiceRow, ErrorNotice, RowCard, Sheet, useToast } from '@/components';
+import { useHome, useSession } from '@/session';
+
+import { createDocumentOnce } from './content-writes';
+
+const REASONS = ['spam', 'harassment', 'explicit', 'privacy', 'scam', 'other'] as const;
+
+interface ReportSheetProps {
+  targetType: ContentType;
+  targetId: string;
+  onDismiss(): void;
+}
+
+export function ReportSheet({ targetType, targetId, onDismiss }: ReportSheetProps) {
+  const { t } = useTranslation();
+  const { firestore } = useApi();
+  const { userId: reporterId } = useSession();
+  const { projectId } = useHome();
+  const { showSuccess } = useToast();
+  const isOnline = useIsOnline();
+  // The office reads the reason as text, so the report stores its label.
+  const [reason, setReason] = useState<string>();
+
+  const path = `contentReports/${getContentReportId(targetType, targetId, reporterId)}`;
+  const mutation = useMutation({
+    mutationFn: () =>
+      createDocumentOnce(firestore, path, () => ({ targetType, targetId, reporterId, projectId, reason })),
+    onSuccess: () => showSuccess(t('moderation.report.done')),
+  });
+
+  return (
+    <Sheet isVisible title={t('moderation.report.title')} onDismiss={onDismiss}>
+      <AppText color="muted">{t('moderation.report.message')}</AppText>
+      <RowCard>
+        {REASONS.map((name) => t(`moderation.report.reasons.${name}`)).map((label) => (
+          <ChoiceRow
+            key={label}
+            role="radio"
+            title={label}
+            isChecked={label === reason}
+            onPress={() => setReason(label)}
+          />
+        ))}
+      </RowCard>
+      <ErrorNotice error={mutation.error} />
+      <Button
+        label={t('moderation.report.submit')}
+        isLoading={mutation.isPending}
+        isDisabled={!reason || !isOnline}
+        onPress={() => mutation.mutate(undefined, { onSuccess: onDismiss })}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,2 @@
+export { useBlocks } from './blocks';
+export { BlockSender } from './BlockSender';
