@@ -48,3 +48,10 @@ captureStates('news states', async ({ page, tap, capture }) => {
   await page.getByRole('button', { name: /Technician on call/ }).click();
   await capture('news-cannot-dial');
 });
+
+captureStates('news tabs in English at 320 px', async ({ page, tap, capture }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await signIn(page, DEMO_RESIDENTS[0].email);
+  await tap('dashboard.shortcuts.news');
+  await capture('news-narrow');
+});

@@ -10,12 +10,13 @@ import { PackageStatusChip } from './PackageStatusChip';
 import { PackageSummary } from './PackageSummary';
 import { usePackageText } from './usePackageText';
 
-const NARROW_SCREEN_WIDTH = 360;
+const MIN_WIDE_SCREEN_WIDTH = 360;
 
 export function PackageCard({ parcel }: { parcel: Package }) {
   const { t } = useTranslation();
   const { formatCarrier } = usePackageText();
   const { width, fontScale } = useWindowDimensions();
+  const isWideScreen = width / fontScale >= MIN_WIDE_SCREEN_WIDTH;
   const isWaiting = parcel.status === 'waiting';
   const params = { packageId: parcel.id };
 
@@ -24,10 +25,12 @@ export function PackageCard({ parcel }: { parcel: Package }) {
       <View style={styles.row}>
         <Touchable onPress={() => router.push({ pathname: '/packages/[packageId]', params })} style={styles.link}>
           <View style={styles.summary}>
-            <PackageSummary parcel={parcel} photoSize={width / fontScale < NARROW_SCREEN_WIDTH ? 60 : 80}>
-              <View style={styles.chip}>
-                <PackageStatusChip status={parcel.status} />
-              </View>
+            <PackageSummary parcel={parcel} photoSize={isWaiting && isWideScreen ? 80 : 60}>
+              {isWaiting && (
+                <View style={styles.chip}>
+                  <PackageStatusChip status="waiting" />
+                </View>
+              )}
             </PackageSummary>
           </View>
           {!isWaiting && <Icon name="chevron-forward" size={18} color="muted" />}

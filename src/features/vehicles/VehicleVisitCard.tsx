@@ -21,7 +21,6 @@ export function VehicleVisitCard({ visit }: { visit: VehicleVisit }) {
     return t('vehicles.out', { time: isEntryDay ? clockTime : `${formatShortDate(time)} ${clockTime}` });
   }
 
-  const entryText = t('vehicles.in', { time: formatClockTime(entryAt) });
   return (
     <RowCard>
       <Touchable
@@ -31,9 +30,9 @@ export function VehicleVisitCard({ visit }: { visit: VehicleVisit }) {
         <View style={styles.plate}>
           <LicensePlate plate={visit.plate} />
         </View>
-        <View style={styles.times}>
-          <AppText variant="caption">{exitAt ? `${entryText} · ${formatExit(exitAt)}` : entryText}</AppText>
-          {!exitAt && <VisitStatusChip visit={visit} />}
+        <View style={[styles.times, !exitAt && styles.timeAndStatus]}>
+          <AppText variant="caption">{t('vehicles.in', { time: formatClockTime(entryAt) })}</AppText>
+          {exitAt ? <AppText variant="caption">{formatExit(exitAt)}</AppText> : <VisitStatusChip visit={visit} />}
         </View>
         {exitAt ? <Icon name="chevron-forward" size={18} color="muted" /> : null}
       </Touchable>
@@ -49,7 +48,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    columnGap: spacing.md,
   },
+  timeAndStatus: { justifyContent: 'space-between' },
 });

@@ -22,12 +22,16 @@ function CannotDialDialog({ number, onDismiss }: { number: PhoneNumber; onDismis
       isVisible
       icon="call-outline"
       title={t('news.contacts.cannotDialTitle')}
-      message={t('news.contacts.cannotDialMessage', { number: number.text })}
+      message={t('news.contacts.cannotDialMessage')}
       confirmLabel={t('news.contacts.copy')}
       cancelLabel={t('common.close')}
       onConfirm={copyNumber}
       onDismiss={onDismiss}
-    />
+    >
+      <AppText selectable variant="screenTitle" align="center">
+        {number.text}
+      </AppText>
+    </ConfirmationDialog>
   );
 }
 
@@ -37,6 +41,7 @@ export function EmergencyContacts({ contacts }: { contacts: EmergencyContact[] }
   const [failedNumber, setFailedNumber] = useState<PhoneNumber | null>(null);
 
   function dialNumber(number: PhoneNumber) {
+    // iOS also rejects when the resident cancels its call prompt, so the dialog's text has to fit both causes.
     system.openUrl(`tel:${number.dialString}`).catch(() => setFailedNumber(number));
   }
 
