@@ -1,5 +1,6 @@
 export * from './drafts-slice';
 export * from './outbox-slice';
+export * from './pending-blocks-slice';
 export * from './preferences-slice';
 export * from './prompts-slice';
 export * from './session-slice';

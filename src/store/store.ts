@@ -6,13 +6,21 @@ import type { KeyValueStorage } from '@/services';
 
 import { draftsSlice } from './drafts-slice';
 import { outboxSlice } from './outbox-slice';
+import { pendingBlocksSlice } from './pending-blocks-slice';
 import { preferencesSlice } from './preferences-slice';
 import { promptsSlice } from './prompts-slice';
 import { sessionSlice, signedOut } from './session-slice';
 
 const STORE_VERSION = 1;
 
-const combinedReducer = combineSlices(sessionSlice, preferencesSlice, promptsSlice, draftsSlice, outboxSlice);
+const combinedReducer = combineSlices(
+  sessionSlice,
+  preferencesSlice,
+  promptsSlice,
+  draftsSlice,
+  outboxSlice,
+  pendingBlocksSlice,
+);
 
 export type ClientState = ReturnType<typeof combinedReducer>;
 

@@ -16,7 +16,7 @@ const sharedColors = {
   badge: '#D92D20',
   destructive: '#B3261E',
   offlineBanner: '#3A4252',
-  fieldBorder: '#8792A5',
+  fieldBorder: '#838EA1',
   backdrop: 'rgba(8, 12, 22, 0.6)',
   /** Surfaces that stay white in the dark theme: QR codes, the logo and the pills on the hero. */
   paper: '#FFFFFF',

@@ -18,6 +18,9 @@ const VARIANTS = {
   onHeroText: { background: 'transparent', foreground: 'onHeader' },
 } as const satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 
+const DISABLED = { background: 'track', foreground: 'muted' } as const;
+const DISABLED_ON_HERO = { background: 'headerControl', foreground: 'onHeaderMuted' } as const;
+
 interface ButtonProps {
   label: string;
   /** While a returned promise is pending, the button shows progress and ignores further taps. */
@@ -53,8 +56,9 @@ export function Button({ label, onPress, variant = 'primary', icon, isDisabled =
   const isBusy = isAwaiting || props.isLoading === true;
   const hasFill = VARIANTS[variant].background !== 'transparent';
   const isCompact = props.isCompact ?? !hasFill;
-  const foreground = isDisabled ? 'muted' : VARIANTS[variant].foreground;
-  const background = isDisabled && hasFill ? 'track' : VARIANTS[variant].background;
+  const disabledColors = variant === 'onHero' ? DISABLED_ON_HERO : DISABLED;
+  const foreground = (isDisabled ? disabledColors : VARIANTS[variant]).foreground;
+  const background = (isDisabled && hasFill ? disabledColors : VARIANTS[variant]).background;
 
   return (
     <Touchable

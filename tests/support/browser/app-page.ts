@@ -24,6 +24,8 @@ export const test = baseTest.extend({
     });
     // Silences Metro's sockets, so that neither an edit nor going offline reloads the page in the middle of a test.
     await page.routeWebSocket(/\/(hot|message)/, () => {});
+    // A push banner would cover the header at an arbitrary moment. A test that needs pushes removes this route.
+    await page.route(`${FUNCTIONS_URL}/listPushes`, (route) => route.abort());
     await provide(page);
     expect(problems).toEqual([]);
   },

@@ -25,3 +25,6 @@ jest.mock('firebase/firestore', () => {
   const firestore = jest.requireActual('firebase/firestore');
   return { ...firestore, onSnapshot: jest.requireActual('./firestore-usage').wrapOnSnapshot(firestore.onSnapshot) };
 });
+
+// The test renderer has no native view tags, and the sheet warns when its scroll view has none.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
