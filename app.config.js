@@ -1,7 +1,8 @@
 const { version } = require('./package.json');
 
 const NAVY = '#0A2A5E';
-const englishTexts = require('./assets/locales/en.json').ios;
+const locales = { en: require('./assets/locales/en.json'), th: require('./assets/locales/th.json') };
+const englishTexts = locales.en.ios;
 
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
@@ -13,11 +14,14 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: `${__dirname}/assets/icon.png`,
-  locales: { en: `${__dirname}/assets/locales/en.json`, th: `${__dirname}/assets/locales/th.json` },
+  locales,
   ios: {
     bundleIdentifier: 'app.chaikha.resident',
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: 'app.chaikha.resident',
@@ -28,14 +32,15 @@ module.exports = {
       monochromeImage: `${__dirname}/assets/monochrome-icon.png`,
       backgroundColor: '#FFFFFF',
     },
-    // Added by libraries for features that the app does not use.
+    // Added by libraries for features that the app does not use. DETECT_SCREEN_CAPTURE must stay: without it,
+    // expo-screen-capture throws at launch on Android 14.
     blockedPermissions: [
-      'DETECT_SCREEN_CAPTURE',
       'READ_EXTERNAL_STORAGE',
       'READ_MEDIA_AUDIO',
       'READ_MEDIA_IMAGES',
       'READ_MEDIA_VIDEO',
       'READ_MEDIA_VISUAL_USER_SELECTED',
+      'RECEIVE_BOOT_COMPLETED',
       'RECORD_AUDIO',
       'SYSTEM_ALERT_WINDOW',
       'WRITE_SETTINGS',
