@@ -48,6 +48,14 @@ captureStates('bill states', async ({ page, t, tap, capture }) => {
   await page.getByLabel(t('paymentReports.form.amount')).fill('1.234');
   await tap('paymentReports.form.submit');
   await capture('report-payment-invalid');
+
+  await page.goto('/');
+  await page.getByText(t('paymentReports.draft.title')).waitFor();
+  await capture('home-report-draft');
+  await tap('common.tabs.bills', 'tab');
+  await tap('paymentReports.draft.title');
+  await page.getByLabel(t('paymentReports.form.amount')).fill('1,000');
+  await capture('report-payment-restored');
   await tap('common.back');
   await tap('common.discard.confirm');
 

@@ -1,14 +1,16 @@
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HeaderOverlap, QueryList, SegmentedTabs, TabScreen } from '@/components';
+import { HeaderOverlap, ListRow, QueryList, RowCard, SegmentedTabs, TabScreen } from '@/components';
 import { useHome } from '@/session';
 
 import { BalanceCard } from './balance/BalanceCard';
 import { InvoiceRow } from './invoices/InvoiceRow';
 import { useInvoices, useOpenInvoices, useReceipts } from './queries';
 import { ReceiptRow } from './receipts/ReceiptRow';
-import { PaymentReportsLink } from './reports/PaymentReportsLink';
+import { DraftLink } from './report-form/DraftLink';
+import { PaymentReportsRow } from './reports/PaymentReportsRow';
 
 function InvoiceList({ header }: { header: ReactNode }) {
   const { t } = useTranslation();
@@ -55,7 +57,16 @@ export function BillsScreen() {
       <HeaderOverlap>
         <BalanceCard />
       </HeaderOverlap>
-      <PaymentReportsLink />
+      <DraftLink />
+      <RowCard>
+        <PaymentReportsRow />
+        <ListRow
+          icon="bar-chart-outline"
+          title={t('bills.history.title')}
+          subtitle={t('bills.history.linkHint')}
+          onPress={() => router.push('/fee-history')}
+        />
+      </RowCard>
       <SegmentedTabs
         options={[
           { value: 'invoices', label: t('bills.invoices.tab') },

@@ -6,10 +6,11 @@ import { useDateFormatter } from '@/i18n';
 interface InvoiceChecklistProps {
   invoices: readonly Invoice[];
   selectedIds: readonly string[];
+  getSubtitle?(invoice: Invoice): string | undefined;
   onChange(selectedIds: string[]): void;
 }
 
-export function InvoiceChecklist({ invoices, selectedIds, onChange }: InvoiceChecklistProps) {
+export function InvoiceChecklist({ invoices, selectedIds, getSubtitle, onChange }: InvoiceChecklistProps) {
   const { formatPeriod } = useDateFormatter();
   return (
     <RowCard>
@@ -20,6 +21,7 @@ export function InvoiceChecklist({ invoices, selectedIds, onChange }: InvoiceChe
             key={invoice.id}
             role="checkbox"
             title={formatPeriod(invoice.period)}
+            subtitle={getSubtitle?.(invoice)}
             trailing={<AppText variant="bodyStrong">{formatBaht(calculateRemainingSatang(invoice))}</AppText>}
             isChecked={isChecked}
             onPress={() =>

@@ -5,16 +5,20 @@ import {
   type Invoice,
   invoiceSchema,
   type Membership,
-  type PaymentReport,
+  type PaymentAccount,
   paymentReportSchema,
   receiptSchema,
+  unitSchema,
 } from '@chaikha/domain';
 
-import { type PagedQueryResult, type QueryResult, useLiveQuery, usePagedQuery } from '@/api';
+import { type PagedQueryResult, type QueryResult, useLiveDocument, useLiveQuery, usePagedQuery } from '@/api';
 import { useCurrentTime } from '@/i18n';
-import { useHome, useUnitDocument } from '@/session';
+import { useHome, useProject, useUnitDocument } from '@/session';
 
-const RECENT_REJECTION_COUNT = 5;
+import { findUnresolvedRejections, type Rejection } from './reports/rejections';
+
+/** Firestore's limit for `array-contains-any`. */
+const MAX_FILTER_VALUE_COUNT = 30;
 
 /** Every invoice that is not paid; the balance never depends on a page. */
 export function useOpenInvoices({ unitId }: Membership) {
@@ -52,9 +56,10 @@ export function useInvoices(): PagedQueryResult<Invoice> {
     schema: invoiceSchema,
     isPersisted: true,
   });
-  if (!query.data) return query;
+  if (!query.data && openInvoices.length === 0) return query;
 
-  const invoicesById = new Map([...openInvoices, ...query.data].map((invoice) => [invoice.id, invoice]));
+  // The open invoices come last because Home keeps them current, while the page may be from an earlier visit.
+  const invoicesById = new Map([...(query.data ?? []), ...openInvoices].map((invoice) => [invoice.id, invoice]));
   return { ...query, data: [...invoicesById.values()].sort((first, second) => compareDueDates(second, first)) };
 }
 
@@ -84,29 +89,57 @@ export function usePaymentReports() {
   });
 }
 
-/** The recent rejected reports that were not resubmitted and still have an invoice to pay. */
-export function useUnresolvedRejections(): QueryResult<PaymentReport[]> {
+/** Reads only the reports on invoices that are payable now, so a rejection of any age is found at a bounded cost. */
+export function useUnresolvedRejections(): QueryResult<Rejection[]> {
   const home = useHome();
   const payableInvoices = useBalance(home).data?.payableInvoices ?? [];
+  // The filter needs at least one value, and no invoice has an empty id.
+  const invoiceIds = payableInvoices.length > 0 ? payableInvoices.map(({ id }) => id) : [''];
   const query = useLiveQuery({
     scopeId: home.unitId,
     path: 'paymentReports',
-    name: 'rejected',
+    name: 'onPayableInvoices',
     filters: [
       ['unitId', '==', home.unitId],
-      ['status', '==', 'rejected'],
+      invoiceIds.length <= MAX_FILTER_VALUE_COUNT
+        ? ['invoiceIds', 'array-contains-any', invoiceIds]
+        : ['status', '==', 'rejected'],
     ],
-    orderBy: ['createdAt', 'desc'],
-    limit: RECENT_REJECTION_COUNT,
     schema: paymentReportSchema,
     isPersisted: true,
   });
-  return { ...query, data: query.data?.filter((report) => canResubmitReport(report, payableInvoices)) };
+  return { ...query, data: query.data && findUnresolvedRejections(query.data, payableInvoices) };
 }
 
-export function canResubmitReport(report: PaymentReport, payableInvoices: readonly Invoice[]): boolean {
-  const hasPayableInvoice = payableInvoices.some(({ id }) => report.invoiceIds.includes(id));
-  return report.status === 'rejected' && !report.resubmittedAsId && hasPayableInvoice;
+/** The invoices of the periods from `firstPeriod` to `lastPeriod`, inclusive. */
+export function useInvoicesInPeriods(firstPeriod: string, lastPeriod: string) {
+  const { unitId } = useHome();
+  return useLiveQuery({
+    scopeId: unitId,
+    path: 'invoices',
+    name: 'history',
+    filters: [
+      ['unitId', '==', unitId],
+      ['period', '>=', firstPeriod],
+      ['period', '<=', lastPeriod],
+    ],
+    schema: invoiceSchema,
+    isStrict: true,
+    isPersisted: true,
+  });
+}
+
+/** `data` is null when the office has given neither a bank account nor a PromptPay id. */
+export function usePaymentAccount(): QueryResult<PaymentAccount | null> {
+  const query = useProject(useHome());
+  if (query.data === undefined) return { ...query, data: undefined };
+  const account = query.data?.paymentAccount;
+  return { ...query, data: account?.accountNumber || account?.promptPay ? account : null };
+}
+
+export function useUnit() {
+  const { unitId } = useHome();
+  return useLiveDocument({ scopeId: unitId, path: 'units', id: unitId, schema: unitSchema });
 }
 
 export function useInvoice(invoiceId: string) {

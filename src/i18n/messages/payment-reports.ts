@@ -13,12 +13,19 @@ export const paymentReports = defineMessages({
       submitted_other: '{{count}} awaiting verification',
       none: 'Slips that you’ve sent',
     },
+    draft: {
+      title: 'Finish your payment report',
+      message: 'It hasn’t been sent to the office yet',
+      restored: 'This is the report that you started earlier.',
+      startOver: 'Start over',
+    },
     form: {
       invoices: 'Invoices',
       noInvoiceSelected: 'Choose at least one invoice.',
       tooManyInvoices: 'Choose at most {{limit}} invoices in one report.',
       nothingDueTitle: 'Nothing to report',
-      nothingDueMessage: 'Every invoice is paid or already awaiting verification.',
+      invoiceChanged:
+        'An invoice that you chose has since been paid, reported or removed, so it’s no longer in this report.',
       transfer: 'Transfer',
       amount: 'Amount',
       amountError: {
@@ -75,12 +82,18 @@ export const paymentReports = defineMessages({
       submitted_other: 'รอตรวจสอบ {{count}} รายการ',
       none: 'สลิปที่เคยส่งให้นิติบุคคล',
     },
+    draft: {
+      title: 'แจ้งชำระเงินต่อให้เสร็จ',
+      message: 'รายการนี้ยังไม่ได้ส่งให้นิติบุคคล',
+      restored: 'นี่คือรายการที่คุณกรอกค้างไว้',
+      startOver: 'เริ่มใหม่',
+    },
     form: {
       invoices: 'ใบแจ้งหนี้',
       noInvoiceSelected: 'กรุณาเลือกใบแจ้งหนี้อย่างน้อย 1 ใบ',
       tooManyInvoices: 'เลือกได้ไม่เกิน {{limit}} ใบต่อการแจ้งหนึ่งครั้ง',
       nothingDueTitle: 'ไม่มีรายการที่ต้องแจ้งชำระ',
-      nothingDueMessage: 'ใบแจ้งหนี้ทุกใบชำระแล้วหรือกำลังรอตรวจสอบ',
+      invoiceChanged: 'ใบแจ้งหนี้ที่เลือกไว้ถูกชำระ แจ้งชำระ หรือยกเลิกไปแล้ว จึงไม่อยู่ในรายการนี้',
       transfer: 'การโอนเงิน',
       amount: 'จำนวนเงิน',
       amountError: {

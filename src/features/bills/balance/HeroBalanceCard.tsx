@@ -7,7 +7,8 @@ import { Button, Touchable } from '@/components';
 import { useHome } from '@/session';
 import { createStyles, radius, shadows, spacing } from '@/theme';
 
-import { useBalance } from '../queries';
+import { useBalance, usePaymentAccount } from '../queries';
+import { DraftLink } from '../report-form/DraftLink';
 import { BalanceFigure } from './BalanceFigure';
 
 export function HeroBalanceCard() {
@@ -15,27 +16,36 @@ export function HeroBalanceCard() {
   const styles = useStyles();
   const isOnline = useIsOnline();
   const query = useBalance(useHome());
+  const account = usePaymentAccount();
+
+  function getAction() {
+    if (query.error) return { label: t('common.retry'), onPress: query.retry };
+    const isAccountLoading = account.data === undefined && !account.error && isOnline;
+    if (!query.data?.payableInvoices.length || isAccountLoading) return null;
+    if (account.data) return { label: t('pay.title'), isDisabled: !isOnline, onPress: () => router.push('/pay') };
+    return {
+      label: t('bills.reportPaymentShort'),
+      accessibilityLabel: t('bills.reportPayment'),
+      isDisabled: !isOnline,
+      onPress: () => router.push('/report-payment'),
+    };
+  }
+  const action = getAction();
 
   return (
-    <View style={styles.card}>
-      <Touchable
-        accessibilityHint={t('bills.balance.view')}
-        onPress={() => router.navigate('/bills')}
-        style={styles.figure}
-      >
-        <BalanceFigure query={query} isOnHero />
-      </Touchable>
-      {query.error && <Button variant="onHero" isCompact label={t('common.retry')} onPress={query.retry} />}
-      {!query.error && !!query.data?.payableInvoices.length && (
-        <Button
-          variant="onHero"
-          isCompact
-          label={t('bills.reportPayment')}
-          isDisabled={!isOnline}
-          onPress={() => router.push('/report-payment')}
-        />
-      )}
-    </View>
+    <>
+      <View style={styles.card}>
+        <Touchable
+          accessibilityHint={t('bills.balance.view')}
+          onPress={() => router.navigate('/bills')}
+          style={styles.figure}
+        >
+          <BalanceFigure query={query} isOnHero />
+        </Touchable>
+        {action && <Button variant="onHero" isCompact {...action} style={styles.action} />}
+      </View>
+      <DraftLink />
+    </>
   );
 }
 
@@ -51,5 +61,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.primary,
     boxShadow: shadows.raised,
   },
-  figure: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  // The figure takes the spare width, so the button grows only when a narrow screen wraps it onto its own line.
+  figure: { flexGrow: 1000, flexShrink: 1, flexBasis: 176 },
+  action: { flexGrow: 1, minWidth: 88, paddingHorizontal: spacing.lg },
 }));

@@ -9,12 +9,12 @@ import {
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '@/api';
-import { Button, LabeledValue, ListRow, QueryContent, RowCard, SectionTitle } from '@/components';
+import { LabeledValue, ListRow, QueryContent, RowCard, SectionTitle } from '@/components';
 import { useDateFormatter } from '@/i18n';
 import { HomeDetailScreen } from '@/session';
 
 import { AmountCard } from '../AmountCard';
+import { PaymentButtons } from '../PaymentButtons';
 import { useInvoice } from '../queries';
 import { ReceiptLink } from '../receipts/ReceiptRow';
 import { InvoiceStatusChip } from './InvoiceStatusChip';
@@ -72,17 +72,10 @@ function InvoiceDetails({ invoice }: { invoice: Invoice }) {
 
 export function InvoiceScreen() {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const { invoiceId } = useLocalSearchParams<{ invoiceId: string }>();
   const query = useInvoice(invoiceId);
 
-  const footer = query.data && isInvoicePayable(query.data) && (
-    <Button
-      label={t('bills.reportPayment')}
-      isDisabled={!isOnline}
-      onPress={() => router.push({ pathname: '/report-payment', params: { invoiceIds: invoiceId } })}
-    />
-  );
+  const footer = query.data && isInvoicePayable(query.data) && <PaymentButtons invoiceId={invoiceId} />;
 
   return (
     <HomeDetailScreen title={t('bills.invoice.title')} updatedAt={query.updatedAt} footer={footer}>

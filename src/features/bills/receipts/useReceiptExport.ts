@@ -9,8 +9,9 @@ import { type LocalFile, useServices } from '@/services';
 const MAX_NUMBER_LENGTH = 60;
 
 /** A receipt number is the office's free text, and often contains a slash. */
-export function getReceiptFileName(receiptNumber: string): string {
-  return `Receipt-${receiptNumber.replace(/[^\w\u0e01-\u0e59]+/g, '-').slice(0, MAX_NUMBER_LENGTH)}.pdf`;
+function getReceiptFileName(receiptNumber: string): string {
+  const words = receiptNumber.slice(0, MAX_NUMBER_LENGTH).match(/[\w\u0e01-\u0e59]+/g) ?? [];
+  return `${['Receipt', ...words].join('-')}.pdf`;
 }
 
 /** Downloads the receipt's PDF once, then views, shares or saves it. */

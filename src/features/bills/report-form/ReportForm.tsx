@@ -9,7 +9,7 @@ import {
 } from '@chaikha/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -28,11 +28,13 @@ import {
   useToast,
 } from '@/components';
 import { useCurrentTime } from '@/i18n';
-import { HomeDetailScreen, useDraft } from '@/session';
+import { HomeDetailScreen } from '@/session';
 
+import { getSelectedInvoices } from '../invoice-selection';
 import { InvoiceChecklist } from '../InvoiceChecklist';
-import { createReportSchema, getAmountText, getSelectedInvoices, type ReportValues } from './report-values';
+import { createReportSchema, formatAmountDue, type ReportValues } from './report-values';
 import { SlipField } from './SlipField';
+import { useReportDraft } from './useReportDraft';
 import { useReportSubmission } from './useReportSubmission';
 
 function AmountDifferenceNote({ differenceSatang }: { differenceSatang: number }) {
@@ -48,18 +50,19 @@ function AmountDifferenceNote({ differenceSatang }: { differenceSatang: number }
 }
 
 interface ReportFormProps {
-  /** Distinguishes the drafts of different entry points. */
-  draftName: string;
+  /** Used unless the home has a draft. */
   initialValues: ReportValues;
   payableInvoices: Invoice[];
 }
 
-export function ReportForm({ draftName, initialValues, payableInvoices }: ReportFormProps) {
+export function ReportForm({ initialValues, payableInvoices }: ReportFormProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const currentTime = useCurrentTime().getTime();
   const { showSuccess } = useToast();
-  const draft = useDraft<ReportValues>(draftName);
+  const draft = useReportDraft();
+  const [isRestored, setIsRestored] = useState(draft.values !== undefined);
+  const [isEdited, setIsEdited] = useState(isRestored);
 
   const form = useForm({
     resolver: zodResolver(createReportSchema(payableInvoices, t)),
@@ -72,15 +75,32 @@ export function ReportForm({ draftName, initialValues, payableInvoices }: Report
   const { mutation, isSubmitted } = useReportSubmission();
 
   const selectedInvoices = getSelectedInvoices(invoiceIds.field.value, payableInvoices);
-  const shownAmountText = getAmountText(amountText.field.value, selectedInvoices);
-  const amountSatang = parseAmountInput(shownAmountText);
+  const amountSatang = parseAmountInput(amountText.field.value);
+  const hasLostInvoice = selectedInvoices.length < invoiceIds.field.value.length && !isSubmitted;
   const isDuplicate = getErrorReason(mutation.error) === 'slip_already_reported';
 
   function changeValues(change: Partial<ReportValues>) {
     const values = { ...form.getValues(), ...change };
     form.reset(values, { keepIsSubmitted: true, keepErrors: true });
-    draft.save(values, values.slipKey ? [values.slipKey] : []);
+    draft.save(values);
+    setIsEdited(true);
+    if (mutation.isError) mutation.reset();
     if (form.formState.isSubmitted) void form.trigger();
+  }
+
+  function selectInvoices(ids: string[]) {
+    const invoices = getSelectedInvoices(ids, payableInvoices);
+    changeValues({
+      invoiceIds: invoices.map(({ id }) => id),
+      ...(!form.getValues('isAmountFixed') && { amountText: formatAmountDue(invoices) }),
+    });
+  }
+
+  function startOver() {
+    draft.discard();
+    form.reset(initialValues);
+    setIsRestored(false);
+    setIsEdited(false);
   }
 
   const finishReport = useEffectEvent(() => {
@@ -113,16 +133,18 @@ export function ReportForm({ draftName, initialValues, payableInvoices }: Report
   return (
     <HomeDetailScreen title={t('bills.reportPayment')} footer={footer}>
       <ScrollContent>
-        <SectionTitle title={t('paymentReports.form.invoices')} />
-        {payableInvoices.length > 0 ? (
-          <InvoiceChecklist
-            invoices={payableInvoices}
-            selectedIds={invoiceIds.field.value}
-            onChange={(ids) => changeValues({ invoiceIds: ids })}
+        {isRestored && (
+          <Notice
+            tone="info"
+            message={t('paymentReports.draft.restored')}
+            action={{ label: t('paymentReports.draft.startOver'), onPress: startOver }}
           />
-        ) : (
-          <Notice tone="info" message={t('paymentReports.form.nothingDueMessage')} />
         )}
+        <SectionTitle title={t('paymentReports.form.invoices')} />
+        {payableInvoices.length > 0 && (
+          <InvoiceChecklist invoices={payableInvoices} selectedIds={invoiceIds.field.value} onChange={selectInvoices} />
+        )}
+        {hasLostInvoice && <Notice tone="warning" message={t('paymentReports.form.invoiceChanged')} />}
         <FieldError message={invoiceIds.fieldState.error?.message} />
 
         <SectionTitle title={t('paymentReports.form.transfer')} />
@@ -130,8 +152,8 @@ export function ReportForm({ draftName, initialValues, payableInvoices }: Report
           label={t('paymentReports.form.amount')}
           prefix="฿"
           inputMode="decimal"
-          value={shownAmountText}
-          onChangeText={(text) => changeValues({ amountText: text })}
+          value={amountText.field.value}
+          onChangeText={(text) => changeValues({ amountText: text, isAmountFixed: true })}
           error={amountText.fieldState.error?.message}
         />
         {amountSatang !== null && selectedInvoices.length > 0 && (
@@ -149,12 +171,14 @@ export function ReportForm({ draftName, initialValues, payableInvoices }: Report
         <SectionTitle title={t('paymentReports.form.slip')} />
         <SlipField
           slipKey={slipKey.field.value}
+          // Android may kill the app while the camera is open, so even an unchanged form becomes a draft.
+          onPickStart={() => changeValues({})}
           onChange={(key) => changeValues({ slipKey: key })}
           error={slipKey.fieldState.error?.message}
         />
       </ScrollContent>
 
-      <DiscardGuard isEdited={draft.values !== undefined && !isSubmitted} onDiscard={draft.discard} />
+      <DiscardGuard isEdited={isEdited && !isSubmitted} onDiscard={draft.discard} />
       <ConfirmationDialog
         isVisible={isDuplicate}
         icon="copy-outline"

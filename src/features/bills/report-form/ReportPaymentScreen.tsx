@@ -4,17 +4,21 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { QueryResult } from '@/api';
-import { EmptyState, goBack, QueryContent, ScrollContent, SkeletonRows } from '@/components';
+import { QueryContent, ScrollContent, SkeletonRows } from '@/components';
 import { useCurrentTime } from '@/i18n';
 import { HomeDetailScreen, useHome } from '@/session';
 
+import { getSelectedInvoices } from '../invoice-selection';
+import { NothingDueState } from '../NothingDueState';
 import { useBalance, usePaymentReport } from '../queries';
-import { getResubmissionValues, type ReportValues } from './report-values';
+import { formatAmountDue, getResubmissionValues, type ReportValues } from './report-values';
 import { ReportForm } from './ReportForm';
 
 type ReportParams = {
   /** Comma-separated; defaults to every payable invoice. */
   invoiceIds?: string;
+  /** The amount that Pay showed; defaults to what remains on the invoices. */
+  amount?: string;
   previousReportId?: string;
 };
 
@@ -35,37 +39,32 @@ function PendingScreen({ query }: { query: QueryResult<unknown> }) {
 
 function NewReport({ balance, previousReport }: { balance: Balance; previousReport?: PaymentReport }) {
   const { t } = useTranslation();
-  const { invoiceIds } = useLocalSearchParams<ReportParams>();
+  const { invoiceIds, amount } = useLocalSearchParams<ReportParams>();
   const currentTime = useCurrentTime();
   // Decided once: submitting makes the invoices pending, which must not replace the form before it has finished.
   const [hadPayableInvoices] = useState(balance.payableInvoices.length > 0);
-  const [initialValues] = useState<ReportValues>(() => ({
+  const { payableInvoices } = balance;
+  const invoices = invoiceIds ? getSelectedInvoices(invoiceIds.split(','), payableInvoices) : payableInvoices;
+  const initialValues: ReportValues = {
     previousReportId: null,
-    invoiceIds: invoiceIds?.split(',') ?? balance.payableInvoices.map(({ id }) => id),
-    amountText: null,
+    invoiceIds: invoices.map(({ id }) => id),
+    amountText: amount ?? formatAmountDue(invoices),
+    isAmountFixed: amount !== undefined,
     transferAt: currentTime.getTime(),
     slipKey: null,
     ...(previousReport && getResubmissionValues(previousReport)),
-  }));
+  };
 
-  if (!hadPayableInvoices && balance.payableInvoices.length === 0) {
+  if (!hadPayableInvoices && payableInvoices.length === 0) {
     return (
       <PlaceholderScreen>
         <ScrollContent>
-          <EmptyState
-            icon="checkmark-done-outline"
-            tone="success"
-            title={t('paymentReports.form.nothingDueTitle')}
-            message={t('paymentReports.form.nothingDueMessage')}
-            action={{ label: t('common.done'), onPress: goBack }}
-          />
+          <NothingDueState title={t('paymentReports.form.nothingDueTitle')} />
         </ScrollContent>
       </PlaceholderScreen>
     );
   }
-
-  const draftName = `paymentReport:${previousReport?.id ?? [...initialValues.invoiceIds].sort().join(',')}`;
-  return <ReportForm draftName={draftName} initialValues={initialValues} payableInvoices={balance.payableInvoices} />;
+  return <ReportForm initialValues={initialValues} payableInvoices={payableInvoices} />;
 }
 
 function Resubmission({ balance, previousReportId }: { balance: Balance; previousReportId: string }) {

@@ -8,16 +8,23 @@ import { SlipThumbnail } from '../SlipThumbnail';
 interface SlipFieldProps {
   slipKey: string | null;
   error: string | undefined;
+  /** Called before the resident leaves for the camera or the gallery. */
+  onPickStart(): void;
   onChange(slipKey: string | null): void;
 }
 
-export function SlipField({ slipKey, error, onChange }: SlipFieldProps) {
+export function SlipField({ slipKey, error, onPickStart, onChange }: SlipFieldProps) {
   const { t } = useTranslation();
   const picker = usePhotoPicker({
     title: t('paymentReports.form.attachSlip'),
     maxCount: 1,
     onPick: ([key]) => onChange(key ?? null),
   });
+
+  function startPick() {
+    onPickStart();
+    picker.openSourceSheet();
+  }
 
   return (
     <>
@@ -32,7 +39,7 @@ export function SlipField({ slipKey, error, onChange }: SlipFieldProps) {
                 variant="text"
                 label={t('paymentReports.form.replace')}
                 isLoading={picker.isProcessing}
-                onPress={picker.openSourceSheet}
+                onPress={startPick}
               />
             }
           />
@@ -46,7 +53,7 @@ export function SlipField({ slipKey, error, onChange }: SlipFieldProps) {
               picker.isProcessing ? <ActivityIndicator size={18} aria-label={t('common.loading')} /> : undefined
             }
             isDisabled={picker.isProcessing}
-            onPress={picker.openSourceSheet}
+            onPress={startPick}
           />
         )}
       </RowCard>

@@ -11,22 +11,20 @@ import {
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
+import { getSelectedInvoices } from '../invoice-selection';
+
 export interface ReportValues {
   previousReportId: string | null;
   invoiceIds: string[];
-  /** Null until the resident edits it; the amount then follows the selected invoices. */
-  amountText: string | null;
+  amountText: string;
+  /** Whether `amountText` is what the resident transferred. Until then it follows the invoices that they select. */
+  isAmountFixed: boolean;
   transferAt: number;
   slipKey: string | null;
 }
 
-/** An invoice that stopped being payable while the form was open drops out of the selection. */
-export function getSelectedInvoices(invoiceIds: readonly string[], payableInvoices: readonly Invoice[]): Invoice[] {
-  return payableInvoices.filter(({ id }) => invoiceIds.includes(id));
-}
-
-export function getAmountText(amountText: string | null, selectedInvoices: readonly Invoice[]): string {
-  return amountText ?? (selectedInvoices.length > 0 ? formatAmount(calculateOutstandingSatang(selectedInvoices)) : '');
+export function formatAmountDue(invoices: readonly Invoice[]): string {
+  return invoices.length > 0 ? formatAmount(calculateOutstandingSatang(invoices)) : '';
 }
 
 /** The slip is not carried over: it is the usual reason for a rejection, and a housemate cannot read it. */
@@ -35,6 +33,7 @@ export function getResubmissionValues(report: PaymentReport): Omit<ReportValues,
     previousReportId: report.id,
     invoiceIds: report.invoiceIds,
     amountText: formatAmount(convertToSatang(report.amount)),
+    isAmountFixed: true,
     transferAt: report.transferAt,
   };
 }
@@ -54,7 +53,7 @@ export function createReportSchema(payableInvoices: readonly Invoice[], t: TFunc
       context.addIssue({ code: 'custom', path: [field], message });
 
     const invoices = getSelectedInvoices(values.invoiceIds, payableInvoices);
-    const amount = validateAmountInput(getAmountText(values.amountText, invoices));
+    const amount = validateAmountInput(values.amountText);
     const transferError = getTransferTimeError(values.transferAt, new Date());
 
     if (invoices.length === 0) addIssue('invoiceIds', t('paymentReports.form.noInvoiceSelected'));
@@ -67,7 +66,8 @@ export function createReportSchema(payableInvoices: readonly Invoice[], t: TFunc
     if ('error' in amount || values.slipKey === null) return z.NEVER;
 
     return {
-      ...values,
+      previousReportId: values.previousReportId,
+      transferAt: values.transferAt,
       invoiceIds: invoices.map(({ id }) => id),
       amountSatang: amount.satang,
       slipKey: values.slipKey,

@@ -8,9 +8,10 @@ import { useDateFormatter } from '@/i18n';
 import { HomeDetailScreen, useHome, useSession } from '@/session';
 
 import { AmountCard } from '../AmountCard';
-import { canResubmitReport, useBalance, usePaymentReport } from '../queries';
+import { useBalance, usePaymentReport } from '../queries';
 import { ReceiptLink } from '../receipts/ReceiptRow';
 import { SlipThumbnail } from '../SlipThumbnail';
+import { canResubmitReport } from './rejections';
 import { ReportStatusChip } from './ReportStatusChip';
 
 const DECISION_STEPS = {

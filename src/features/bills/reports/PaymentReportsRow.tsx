@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, RowCard } from '@/components';
+import { ListRow } from '@/components';
 import { useHome } from '@/session';
 
 import { useOpenInvoices, useUnresolvedRejections } from '../queries';
 
-export function PaymentReportsLink() {
+export function PaymentReportsRow() {
   const { t } = useTranslation();
   const openInvoices = useOpenInvoices(useHome()).data ?? [];
   const rejectedCount = useUnresolvedRejections().data?.length ?? 0;
@@ -19,14 +19,12 @@ export function PaymentReportsLink() {
   }
 
   return (
-    <RowCard>
-      <ListRow
-        icon="time-outline"
-        tone={rejectedCount > 0 ? 'warning' : 'info'}
-        title={t('paymentReports.title')}
-        subtitle={getSummary()}
-        onPress={() => router.push('/payment-reports')}
-      />
-    </RowCard>
+    <ListRow
+      icon="time-outline"
+      tone={rejectedCount > 0 ? 'warning' : 'info'}
+      title={t('paymentReports.title')}
+      subtitle={getSummary()}
+      onPress={() => router.push('/payment-reports')}
+    />
   );
 }

@@ -1,0 +1,1 @@
+export { FeeHistoryScreen as default } from '@/features/bills/history/FeeHistoryScreen';
