@@ -1,9 +1,11 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles, radius, size, spacing } from '@/theme';
 
 import { AppText } from '../AppText';
 import { Touchable } from './Touchable';
+
+const MIN_MULTI_WORD_TAB_WIDTH = 80;
 
 interface SegmentedTabsProps<Value> {
   options: { value: Value; label: string }[];
@@ -14,6 +16,8 @@ interface SegmentedTabsProps<Value> {
 export function SegmentedTabs<Value extends string>({ options, selectedValue, onSelect }: SegmentedTabsProps<Value>) {
   const styles = useStyles();
   const isCrowded = options.length > 2;
+  // Only a label with a space can take two lines without breaking a word. The track wraps when that is not enough.
+  const multiWordTabStyle = { flexBasis: MIN_MULTI_WORD_TAB_WIDTH * useWindowDimensions().fontScale, flexGrow: 8 };
   return (
     <View role="tablist" style={styles.track}>
       {options.map(({ value, label }) => {
@@ -24,7 +28,12 @@ export function SegmentedTabs<Value extends string>({ options, selectedValue, on
             role="tab"
             aria-selected={isSelected}
             onPress={() => onSelect(value)}
-            style={[styles.tab, isCrowded && styles.crowdedTab, isSelected && styles.selectedTab]}
+            style={[
+              styles.tab,
+              isCrowded && styles.crowdedTab,
+              isCrowded && label.includes(' ') && multiWordTabStyle,
+              isSelected && styles.selectedTab,
+            ]}
           >
             <AppText
               variant={isCrowded ? 'captionStrong' : 'bodyStrong'}
@@ -41,7 +50,13 @@ export function SegmentedTabs<Value extends string>({ options, selectedValue, on
 }
 
 const useStyles = createStyles((colors) => ({
-  track: { flexDirection: 'row', padding: 3, borderRadius: radius.full, backgroundColor: colors.track },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 3,
+    borderRadius: size.touchTarget / 2 + 3,
+    backgroundColor: colors.track,
+  },
   tab: {
     flexGrow: 1,
     flexShrink: 1,
@@ -51,6 +66,6 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: spacing.sm,
     borderRadius: radius.full,
   },
-  crowdedTab: { flexBasis: 'auto' },
+  crowdedTab: { flexBasis: 'auto', paddingHorizontal: 6 },
   selectedTab: { backgroundColor: colors.primary },
 }));

@@ -7,17 +7,20 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useApi, useIsOnline } from '@/api';
 import { createStyles, FADE_DURATION_MS, radius } from '@/theme';
 
+import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
 interface MediaImageProps {
   /** Undefined shows the placeholder. */
   mediaKey: string | undefined;
   contentFit?: 'cover' | 'contain';
+  /** Whether the placeholder has room for its explanation. */
+  isLarge?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
 /** A stored photo or a local attachment. A missing one shows a placeholder; one that failed offline loads on reconnect. */
-export function MediaImage({ mediaKey, contentFit = 'cover', style }: MediaImageProps) {
+export function MediaImage({ mediaKey, contentFit = 'cover', isLarge = false, style }: MediaImageProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { mediaStore } = useApi();
@@ -35,8 +38,13 @@ export function MediaImage({ mediaKey, contentFit = 'cover', style }: MediaImage
   return (
     <View testID={url === undefined && !isError ? 'media-loading' : undefined} style={[styles.frame, style]}>
       {isUnavailable && (
-        <View accessible role="img" aria-label={t('photos.unavailable')}>
+        <View accessible role="img" aria-label={t('photos.unavailable')} style={styles.placeholder}>
           <Icon name="image-outline" size={28} color="fieldBorder" />
+          {isLarge && (
+            <AppText variant="caption" color="muted" align="center">
+              {t('photos.unavailable')}
+            </AppText>
+          )}
         </View>
       )}
       {!isUnavailable && url && (
@@ -58,6 +66,7 @@ export function MediaImage({ mediaKey, contentFit = 'cover', style }: MediaImage
 }
 
 const useStyles = createStyles((colors) => ({
+  placeholder: { alignItems: 'center' },
   frame: {
     alignItems: 'center',
     justifyContent: 'center',

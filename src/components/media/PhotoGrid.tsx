@@ -26,7 +26,7 @@ export function PhotoGrid({ photoKeys, onLongPress }: { photoKeys: string[]; onL
             onLongPress={onLongPress}
             style={styles.cell}
           >
-            <MediaImage mediaKey={key} style={isWholeRow ? styles.widePhoto : styles.squarePhoto} />
+            <MediaImage mediaKey={key} isLarge style={isWholeRow ? styles.widePhoto : styles.squarePhoto} />
           </Touchable>
         );
       })}

@@ -32,7 +32,7 @@ const REAL_TIMER_APIS = [
   'clearTimeout',
 ] as const;
 
-/** Sets the phone's clock to `time` and stops it there until the test ends. Timers stay real. */
+/** Sets the phone's clock to `time` and stops it there until the test ends. Timers stay real. Sign in first: Firebase Auth needs a running clock. */
 export function setPhoneClock(time: number) {
   jest.useFakeTimers({ now: time, doNotFake: [...REAL_TIMER_APIS] });
 }
