@@ -32,7 +32,7 @@ const REAL_TIMER_APIS = [
   'clearTimeout',
 ] as const;
 
-/** Sets the phone's clock to `time` and stops it there until the test ends. Timers stay real. Sign in first: Firebase Auth needs a running clock. */
+/** Sets the phone's clock to `time` until the test ends. It keeps running: Firestore's transport stalls on a stopped one. */
 export function setPhoneClock(time: number) {
-  jest.useFakeTimers({ now: time, doNotFake: [...REAL_TIMER_APIS] });
+  jest.useFakeTimers({ now: time, advanceTimers: true, doNotFake: [...REAL_TIMER_APIS] });
 }
