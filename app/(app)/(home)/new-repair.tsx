@@ -1,0 +1,1 @@
+export { NewRepairScreen as default } from '@/features/repairs/form/NewRepairScreen';

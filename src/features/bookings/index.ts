@@ -1,0 +1,2 @@
+export { BookingRow } from './my-bookings/BookingRow';
+export { useTodayBookings } from './queries';

@@ -1,0 +1,2 @@
+export { useOpenRepairs } from './queries';
+export { RepairRow } from './RepairRow';
