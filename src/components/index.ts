@@ -42,6 +42,7 @@ export * from './media/PhotoField';
 export * from './media/PhotoGrid';
 export * from './media/PhotoViewer';
 export * from './media/usePhotoPicker';
+export * from './overlays/CancellationButton';
 export * from './overlays/ConfirmationDialog';
 export * from './overlays/DiscardGuard';
 export * from './overlays/Overlay';
