@@ -55,8 +55,11 @@ export function createSessionController({ services, api, store, queryClient }: D
   }
 
   async function endLocalSession(reason: SignOutReason) {
-    if (!getIdentity()) return;
+    const identity = getIdentity();
+    if (!identity) return;
     stopListeners();
+    // Sign-out must not wait for a gateway that hangs or fails.
+    void Promise.allSettled([services.pushGateway.unregister(identity.deviceId)]);
     api.connection.reportServerResponse();
     store.dispatch(signedOut(reason));
     await eraseSessionData(signOutOfFirebase(auth));
@@ -172,11 +175,16 @@ export function createSessionController({ services, api, store, queryClient }: D
       }),
 
     clearHomeData(endedMembership: Membership, remainingMemberships: readonly Membership[]) {
-      const { id, unitId, projectId } = endedMembership;
+      const { id, userId, unitId, projectId } = endedMembership;
       const isProjectKept = remainingMemberships.some((membership) => membership.projectId === projectId);
       for (const scopeId of isProjectKept ? [unitId] : [unitId, projectId]) {
         queryClient.removeQueries({ queryKey: [scopeId] });
       }
+      // The inbox spans homes, so its stored page can hold this one's rows. An open inbox is updated by its listener.
+      queryClient.removeQueries({
+        queryKey: [userId, 'notifications'],
+        predicate: (query) => query.getObserversCount() === 0,
+      });
       store.dispatch(membershipEnded(id));
       removeUnusedAttachments();
       // Downloads are not filed by home; the remaining homes' files download again when they are shown.

@@ -123,6 +123,7 @@ describe('the lock screen', () => {
 describe('in the background', () => {
   test('the content is covered, and a short trip does not lock', async () => {
     await launchUnlocked();
+    await findHomeTab();
 
     setAppState('background');
     expect(screen.queryByRole('tab', { name: 'Home' })).toBeNull();

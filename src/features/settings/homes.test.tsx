@@ -21,7 +21,7 @@ describe('leaving', () => {
     const { resident, secondHome } = await createResidentWithTwoHomes();
     await launchAs(resident);
     await press('Settings', 'tab');
-    await press(/My homes.*2 homes/);
+    await press('2 homes');
     await press(/Baan Chan/);
     injectFault('deleteMembership', 'drop_response');
 
@@ -123,7 +123,7 @@ describe('people in this home', () => {
     await launchAs(resident);
     await openLink(`chaikha://homes/${secondHome.membershipId}`);
 
-    await press('Ask the office to remove Anan S.');
+    await press('Ask to remove Anan S.');
 
     expect(await screen.findByDisplayValue(/^Please remove Anan S\. from 88\/12\./)).toBeOnTheScreen();
     expect(screen.getByText('Baan Chan · 88/12')).toBeOnTheScreen();

@@ -20,6 +20,7 @@ import { useSession } from '@/session';
 import { spacing } from '@/theme';
 
 import { useAccountDeletion } from './useAccountDeletion';
+import { useAccountExit } from './useAccountExit';
 
 const OUTCOME_ICONS = {
   deleted: { name: 'close-circle', color: 'error' },
@@ -47,6 +48,7 @@ export function DeleteAccountScreen() {
   const { t } = useTranslation();
   const { user } = useSession();
   const isOnline = useIsOnline();
+  const exitScreen = useAccountExit();
   const deletion = useAccountDeletion();
   const [shouldDeleteContent, setShouldDeleteContent] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -70,7 +72,7 @@ export function DeleteAccountScreen() {
   );
 
   return (
-    <DetailScreen title={t('settings.deletion.title')} subtitle={user.email} footer={footer}>
+    <DetailScreen title={t('settings.deletion.title')} subtitle={user.email} onBack={exitScreen} footer={footer}>
       <ScrollContent>
         <Notice tone="warning" title={t('settings.deletion.warningTitle')} message={t('settings.deletion.warning')} />
         <OutcomeCard

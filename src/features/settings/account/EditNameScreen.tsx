@@ -2,11 +2,14 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/api';
-import { AppText, Button, DetailScreen, DiscardGuard, goBack, ScrollContent, useToast } from '@/components';
+import { AppText, Button, DetailScreen, DiscardGuard, ScrollContent, useToast } from '@/components';
 import { DisplayNameField, useDisplayNameForm } from '@/features/auth';
+
+import { useAccountExit } from './useAccountExit';
 
 export function EditNameScreen() {
   const { t } = useTranslation();
+  const exitScreen = useAccountExit();
   const { showSuccess } = useToast();
   const isOnline = useIsOnline();
   const form = useDisplayNameForm();
@@ -14,7 +17,7 @@ export function EditNameScreen() {
 
   const handleSaved = useEffectEvent(() => {
     showSuccess(t('settings.profile.saved'));
-    goBack();
+    exitScreen();
   });
   useEffect(() => {
     if (isSuccess) handleSaved();
@@ -23,6 +26,7 @@ export function EditNameScreen() {
   return (
     <DetailScreen
       title={t('settings.profile.editName')}
+      onBack={exitScreen}
       footer={<Button label={t('common.save')} isLoading={isPending} isDisabled={!isOnline} onPress={form.submit} />}
     >
       <ScrollContent>

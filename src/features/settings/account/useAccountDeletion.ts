@@ -13,7 +13,7 @@ export function useAccountDeletion() {
   const sendRequest = (shouldDeleteContent: boolean) =>
     pRetry(() => callFunction('deleteAccount', { shouldDeleteContent }), {
       retries: 1,
-      shouldRetry: ({ error }) => getErrorReason(error) === 'unreachable',
+      shouldRetry: (error) => getErrorReason(error) === 'unreachable',
     });
 
   return useMutation({
