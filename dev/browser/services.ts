@@ -12,8 +12,10 @@ import { createBannerAlerts } from './banner-alerts';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { photoPicker } from './photo-picker';
 
+const MIME_TYPE_BY_EXTENSION: Record<string, string> = { '.pdf': 'application/pdf', '.png': 'image/png' };
+
 function createBlobUrl(name: string, content: Uint8Array): string {
-  const type = name.endsWith('.pdf') ? 'application/pdf' : 'image/jpeg';
+  const type = MIME_TYPE_BY_EXTENSION[name.slice(-4)] ?? 'image/jpeg';
   return URL.createObjectURL(new Blob([new Uint8Array(content)], { type }));
 }
 

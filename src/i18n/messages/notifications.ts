@@ -47,7 +47,7 @@ export const notifications = defineMessages({
     prompt: {
       title: 'Know when something arrives',
       message: 'Allow alerts for packages, new invoices and replies from the office. You can choose which in Settings.',
-      confirm: 'Turn on alerts',
+      confirm: 'Turn on',
       cancel: 'Not now',
     },
     settings: {
@@ -57,8 +57,8 @@ export const notifications = defineMessages({
       alertsMessage: 'Shown while Chaikha is running on your phone.',
       emailTitle: 'E-mail',
       emailMessage: 'Sent to {{email}}, even when the app is closed.',
-      alertsOffTitle: 'Alerts are off on this phone',
-      alertsOffMessage: 'Your inbox and e-mails still work.',
+      alertsOffTitle: 'Phone alerts are off',
+      alertsOffMessage: 'Inbox and e-mail still work.',
     },
     kind: {
       invoice: 'Invoices and due dates',
@@ -78,7 +78,7 @@ export const notifications = defineMessages({
       unread: 'ยังไม่อ่าน',
       caughtUp: 'อ่านครบทุกรายการแล้ว',
       markRead: 'ทำเครื่องหมายว่าอ่านแล้ว: {{headline}}',
-      markAllRead: 'อ่านทั้งหมดแล้ว',
+      markAllRead: 'อ่านทั้งหมด',
       markedAllRead: 'ทำเครื่องหมายว่าอ่านทั้งหมดแล้ว',
       openSettings: 'ตั้งค่าการแจ้งเตือน',
       emptyTitle: 'ยังไม่มีการแจ้งเตือน',
@@ -116,7 +116,7 @@ export const notifications = defineMessages({
     prompt: {
       title: 'รู้ทันทีเมื่อมีเรื่องถึงคุณ',
       message: 'อนุญาตให้แจ้งเตือนเมื่อมีพัสดุ ใบแจ้งหนี้ใหม่ และข้อความจากนิติบุคคล เลือกประเภทได้ในหน้าตั้งค่า',
-      confirm: 'เปิดการแจ้งเตือน',
+      confirm: 'เปิดใช้',
       cancel: 'ไว้ภายหลัง',
     },
     settings: {
@@ -126,7 +126,7 @@ export const notifications = defineMessages({
       alertsMessage: 'แสดงขณะที่แอปชายคาทำงานอยู่บนโทรศัพท์',
       emailTitle: 'อีเมล',
       emailMessage: 'ส่งถึง {{email}} แม้ปิดแอปอยู่',
-      alertsOffTitle: 'เครื่องนี้ปิดการแจ้งเตือนอยู่',
+      alertsOffTitle: 'การแจ้งเตือนปิดอยู่',
       alertsOffMessage: 'กล่องข้อความและอีเมลยังใช้ได้ตามปกติ',
     },
     kind: {

@@ -91,5 +91,11 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  unreadDot: { width: 10, height: 10, borderRadius: radius.full, backgroundColor: colors.link },
+  unreadDot: {
+    width: 10,
+    height: 10,
+    borderRadius: radius.full,
+    backgroundColor: colors.link,
+    boxShadow: `0 0 0 6px ${colors.linkTint}`,
+  },
 }));
