@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 
 import { AppError, type QueryResult } from '@/api';
 import { type SessionIdentity, useClientSelector } from '@/store';
@@ -18,8 +18,11 @@ export function SessionProvider({ identity, renderPending, children }: SessionPr
   const selectedMembershipId = useClientSelector((state) => state.session.selectedMembershipId);
   const userQuery = useUser(identity.userId);
   const membershipsQuery = useMemberships(identity.userId);
-  const user = userQuery.data;
   const memberships = membershipsQuery.data?.slice().sort((first, second) => first.joinedAt - second.joinedAt);
+
+  // Deleting the account makes the profile unreadable just before the session ends; the last one is kept until then.
+  const [user, setUser] = useState(userQuery.data);
+  if (userQuery.data !== user && (userQuery.data || !user)) setUser(userQuery.data);
 
   const previousMemberships = useRef(memberships);
   useEffect(() => {

@@ -1,6 +1,7 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import { FUNCTIONS_URL } from '../emulators';
+import { terminateFirestoreChannels } from '../firestore-channels';
 
 // Raised in the browser preview only, by libraries and by Chromium; none can occur on a phone.
 const PREVIEW_ONLY_MESSAGES = [
@@ -26,7 +27,13 @@ export const test = baseTest.extend({
     await page.routeWebSocket(/\/(hot|message)/, () => {});
     // A push banner would cover the header at an arbitrary moment. A test that needs pushes removes this route.
     await page.route(`${FUNCTIONS_URL}/listPushes`, (route) => route.abort());
+    const requestedUrls: string[] = [];
+    page.on('request', (request) => requestedUrls.push(request.url()));
+
     await provide(page);
+
+    await page.close();
+    await terminateFirestoreChannels(requestedUrls);
     expect(problems).toEqual([]);
   },
 });

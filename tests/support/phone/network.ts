@@ -1,3 +1,5 @@
+import { terminateFirestoreChannels } from '../firestore-channels';
+
 export type Fault = 'drop_request' | 'drop_response' | 'hang';
 
 const { fetch: nodeFetch, XMLHttpRequest: NodeXhr, ...nodeClasses } = (globalThis as any).nodeNetwork;
@@ -63,9 +65,9 @@ export function installNetwork() {
   }
 }
 
-export function resetNetwork() {
+export async function resetNetwork() {
   faults = [];
-  requestedUrls.length = 0;
   openRequests.forEach((request) => request.abort());
   openRequests.clear();
+  await terminateFirestoreChannels(requestedUrls.splice(0), nodeFetch);
 }

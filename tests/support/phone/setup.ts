@@ -24,7 +24,7 @@ beforeEach(() => {
 
 afterEach(async () => {
   await closeApp();
-  resetNetwork();
+  await resetNetwork();
   jest.useRealTimers();
   assertConsoleIsClean();
 });
