@@ -14,13 +14,13 @@ interface MediaImageProps {
   /** Undefined shows the placeholder. */
   mediaKey: string | undefined;
   contentFit?: 'cover' | 'contain';
-  /** Whether the placeholder has room for its explanation. */
-  isLarge?: boolean;
+  /** For a photo that stands alone rather than in a labelled row. Its placeholder also shows an explanation. */
+  label?: string;
   style: StyleProp<ViewStyle>;
 }
 
 /** A stored photo or a local attachment. A missing one shows a placeholder; one that failed offline loads on reconnect. */
-export function MediaImage({ mediaKey, contentFit = 'cover', isLarge = false, style }: MediaImageProps) {
+export function MediaImage({ mediaKey, contentFit = 'cover', label, style }: MediaImageProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { mediaStore } = useApi();
@@ -36,11 +36,15 @@ export function MediaImage({ mediaKey, contentFit = 'cover', isLarge = false, st
   const isUnavailable = isError || url === null || (url !== undefined && url === undecodableUrl);
 
   return (
-    <View testID={url === undefined && !isError ? 'media-loading' : undefined} style={[styles.frame, style]}>
+    <View
+      testID={url === undefined && !isError ? 'media-loading' : undefined}
+      {...(label !== undefined && !isUnavailable && { accessible: true, role: 'img', 'aria-label': label })}
+      style={[styles.frame, style]}
+    >
       {isUnavailable && (
         <View accessible role="img" aria-label={t('photos.unavailable')} style={styles.placeholder}>
           <Icon name="image-outline" size={28} color="fieldBorder" />
-          {isLarge && (
+          {label !== undefined && (
             <AppText variant="caption" color="muted" align="center">
               {t('photos.unavailable')}
             </AppText>

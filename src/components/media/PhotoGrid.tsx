@@ -19,14 +19,12 @@ export function PhotoGrid({ photoKeys, onLongPress }: { photoKeys: string[]; onL
       {photoKeys.map((key, index) => {
         const isWholeRow = index === photoKeys.length - 1 && index % 2 === 0;
         return (
-          <Touchable
-            key={key}
-            aria-label={t('photos.view', { number: index + 1 })}
-            onPress={() => setOpenIndex(index)}
-            onLongPress={onLongPress}
-            style={styles.cell}
-          >
-            <MediaImage mediaKey={key} isLarge style={isWholeRow ? styles.widePhoto : styles.squarePhoto} />
+          <Touchable key={key} onPress={() => setOpenIndex(index)} onLongPress={onLongPress} style={styles.cell}>
+            <MediaImage
+              mediaKey={key}
+              label={t('photos.view', { number: index + 1 })}
+              style={isWholeRow ? styles.widePhoto : styles.squarePhoto}
+            />
           </Touchable>
         );
       })}

@@ -7,6 +7,7 @@ import { useOfficeChatUnreadCount } from '@/features/chat';
 import { useHome, useProject } from '@/session';
 import { spacing } from '@/theme';
 
+const TILE_SIZE = 52;
 const MIN_SHORTCUT_WIDTH = 56;
 
 interface ShortcutProps {
@@ -25,13 +26,13 @@ function Shortcut({ icon, label, href, unreadCount = 0 }: ShortcutProps) {
       onPress={() => router.push(href)}
       style={[styles.shortcut, { flexBasis }]}
     >
-      <View>
-        <IconTile icon={icon} size={52} />
-        <CountBadge count={unreadCount} />
-      </View>
+      <IconTile icon={icon} size={TILE_SIZE} />
       <AppText variant="label" align="center">
         {label}
       </AppText>
+      <View style={styles.badgeAnchor}>
+        <CountBadge count={unreadCount} />
+      </View>
     </Touchable>
   );
 }
@@ -66,5 +67,6 @@ const styles = StyleSheet.create({
     marginTop: spacing.xs,
     marginHorizontal: -spacing.sm,
   },
+  badgeAnchor: { position: 'absolute', top: 0, width: TILE_SIZE },
   shortcut: { flexGrow: 1, alignItems: 'center', gap: spacing.xs },
 });
