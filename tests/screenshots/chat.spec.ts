@@ -75,7 +75,7 @@ captureStates('chat room history', async ({ page, t, capture }) => {
   const oldestLoadedMessage = page.getByText('Message 42', { exact: true });
   await oldestLoadedMessage.waitFor();
 
-  await page.getByTestId('message-list').evaluate((list) => list.scrollTo(0, list.scrollHeight));
+  await page.getByTestId('message-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
   const positionBeforePaging = await oldestLoadedMessage.boundingBox();
   await page.getByText('Message 40', { exact: true }).waitFor();
   expect(await oldestLoadedMessage.boundingBox()).toEqual(positionBeforePaging);

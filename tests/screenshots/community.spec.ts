@@ -1,9 +1,9 @@
-import type { Route } from '@playwright/test';
+import { expect, type Route } from '@playwright/test';
 
 import { DEMO_RESIDENTS } from '../../dev/seed/accounts';
 import { createResidentWithHome, FUNCTIONS_URL, PHOTO_JPEG_PATH } from '../support';
 import { captureScreens, captureStates, chooseFiles, openRoute, signIn } from '../support/browser';
-import { createPosts } from '../support/community';
+import { createComments, createPosts } from '../support/community';
 
 captureScreens('feed', async ({ page, t, tap, capture }) => {
   await signIn(page, DEMO_RESIDENTS[0].email);
@@ -69,10 +69,8 @@ captureStates('feed states', async ({ page, t, tap, capture }) => {
   await capture('new-post-uploading', { isLoading: true });
   await (await heldUpload).continue();
 
-  await page
-    .getByRole('button', { name: t('community.comments.first') })
-    .first()
-    .click();
+  await page.getByRole('button', { name: /Comment$/ }).click();
+  await page.getByText(t('community.newPost.published')).waitFor({ state: 'hidden' });
   await capture('post-no-comments');
 
   await openRoute(page, '/posts/deleted');
@@ -81,4 +79,37 @@ captureStates('feed states', async ({ page, t, tap, capture }) => {
 
   await openRoute(page, '/blocked-users');
   await capture('blocked-users-empty');
+});
+
+captureStates('long feed', async ({ page, t, tap, capture }) => {
+  const resident = await createResidentWithHome();
+  const postIds = await createPosts(
+    resident,
+    Array.from({ length: 12 }, (_, index) => ({ text: `Post ${index + 1}` })),
+  );
+  await createComments(
+    postIds[0],
+    resident,
+    Array.from({ length: 25 }, (_, index) => ({ text: `Comment ${index + 1}` })),
+  );
+  await signIn(page, resident.email);
+  await tap('common.tabs.community', 'tab');
+  await page.getByText('Post 12').hover();
+  await page.mouse.wheel(0, 400);
+  await capture('feed-scrolled');
+  const positionBeforeInsert = await page.getByText('Post 8').boundingBox();
+
+  await createPosts(resident, [{ text: 'A newer post', createdAt: new Date() }]);
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('A newer post'));
+  expect((await page.getByText('Post 8').boundingBox())?.y).toBeCloseTo(positionBeforeInsert!.y, -1);
+
+  await openRoute(page, `/posts/${postIds[0]}`);
+  await page.getByText('Comment 6', { exact: true }).waitFor();
+  await capture('post-earlier-comments');
+  await tap('community.comments.earlier');
+  await expect(page.getByText('Comment 1', { exact: true })).toBeInViewport();
+
+  await page.getByLabel(t('community.comments.placeholder')).fill('The last word');
+  await tap('chat.send');
+  await expect(page.getByText('The last word').and(page.locator('div'))).toBeInViewport();
 });

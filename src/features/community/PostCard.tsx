@@ -52,7 +52,7 @@ export function PostCard({ post, onOpen, onOpenActions }: PostCardProps) {
           <Touchable onPress={openPost} style={styles.comments}>
             <Icon name="chatbubble-outline" size={18} color="muted" />
             <AppText variant="caption" color="muted">
-              {post.commentCount > 0
+              {post.commentCount > 0 || post.hidden
                 ? t('community.comments.count', { count: post.commentCount })
                 : t('community.comments.first')}
             </AppText>

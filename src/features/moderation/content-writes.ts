@@ -2,12 +2,13 @@ import {
   doc,
   type DocumentData,
   type Firestore,
+  getDocFromServer,
   runTransaction,
   serverTimestamp,
   type Transaction,
 } from 'firebase/firestore';
 
-import { applyTimeout } from '@/api';
+import { applyTimeout, getErrorReason } from '@/api';
 
 // Transactions, because a plain write waits in the SDK while offline and lands long after its failure was shown.
 function commitTransaction(firestore: Firestore, update: (transaction: Transaction) => Promise<unknown>) {
@@ -21,10 +22,16 @@ export async function createDocumentOnce(
   getFields: (transaction: Transaction) => DocumentData | Promise<DocumentData>,
 ) {
   const reference = doc(firestore, path);
-  await commitTransaction(firestore, async (transaction) => {
-    if ((await transaction.get(reference)).exists()) return;
-    transaction.set(reference, { ...(await getFields(transaction)), createdAt: serverTimestamp() });
-  });
+  try {
+    await commitTransaction(firestore, async (transaction) => {
+      if ((await transaction.get(reference)).exists()) return;
+      transaction.set(reference, { ...(await getFields(transaction)), createdAt: serverTimestamp() });
+    });
+  } catch (error) {
+    // An earlier attempt that commits after this one's read turns the write into an update, which the rules deny.
+    const isDenied = getErrorReason(error) === 'permission_denied';
+    if (!isDenied || !(await applyTimeout(getDocFromServer(reference))).exists()) throw error;
+  }
 }
 
 /** Creates a post, comment or message once. The rules require the author's name as it is at that moment. */

@@ -1,6 +1,7 @@
 import { MAX_PHOTO_COUNT } from '@chaikha/domain';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import { AttachmentStrip, IconButton, usePhotoPicker } from '@/components';
 import { useHome } from '@/session';
@@ -58,7 +59,12 @@ export function MessageComposer({ chat, initialText, onQueued }: MessageComposer
       isSendDisabled={picker.isProcessing}
       onSend={queueMessage}
     >
-      <AttachmentStrip photoKeys={draft.photoKeys} onChange={(photoKeys) => draft.update({ photoKeys })} />
+      {draft.photoKeys.length > 0 && (
+        // One row, since a second would leave no room for the messages above a small phone's keyboard.
+        <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false}>
+          <AttachmentStrip photoKeys={draft.photoKeys} onChange={(photoKeys) => draft.update({ photoKeys })} />
+        </ScrollView>
+      )}
       {picker.overlays}
     </Composer>
   );

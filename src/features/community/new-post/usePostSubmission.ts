@@ -1,11 +1,12 @@
-import { postSchema } from '@chaikha/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useApi } from '@/api';
 import type { ContentDraft, ContentSubmission } from '@/features/chat/composer/useContentDraft';
 import { createContent } from '@/features/moderation/content-writes';
-import { useHome, useProjectDocument, useSession } from '@/session';
+import { useHome, useSession } from '@/session';
+
+import { usePosts } from '../queries';
 
 export function usePostSubmission(draft: ContentDraft) {
   const { firestore, mediaStore } = useApi();
@@ -23,12 +24,12 @@ export function usePostSubmission(draft: ContentDraft) {
     },
   });
 
-  // The document shows the commit even when the response was lost, or the app was closed before it came.
-  const storedPost = useProjectDocument('posts', draft.id ?? '', postSchema).data;
+  // The feed shows the commit even when the response was lost, or the app was closed before it came.
+  const posts = usePosts().data ?? [];
 
   return {
     mutation,
     uploadedCount: draft.photoKeys.filter((key) => uploadedKeys.includes(key)).length,
-    isPublished: mutation.isSuccess || !!storedPost,
+    isPublished: mutation.isSuccess || posts.some(({ id }) => id === draft.id),
   };
 }

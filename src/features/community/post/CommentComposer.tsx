@@ -13,7 +13,7 @@ import { useSession } from '@/session';
 interface CommentComposerProps {
   post: Post;
   comments: Comment[];
-  onSent(): void;
+  onSent(commentId: string | undefined): void;
 }
 
 export function CommentComposer({ post: { id: postId, projectId }, comments, onSent }: CommentComposerProps) {
@@ -33,7 +33,7 @@ export function CommentComposer({ post: { id: postId, projectId }, comments, onS
   const finishComment = useEffectEvent(() => {
     draft.discard();
     mutation.reset();
-    onSent();
+    onSent(draft.id);
   });
   useEffect(() => {
     if (isSent) finishComment();

@@ -1,6 +1,6 @@
 import type { Comment, Post } from '@chaikha/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -48,6 +48,12 @@ export function PostThread({ post, onOpenActions }: { post: Post; onOpenActions(
   const comments = [...(query.data ?? [])].reverse();
   const canComment = !post.hidden;
 
+  const [sentCommentId, setSentCommentId] = useState<string>();
+  const listedSentCommentId = comments.find(({ id }) => id === sentCommentId)?.id;
+  useEffect(() => {
+    if (listedSentCommentId) listRef.current?.scrollToEnd();
+  }, [listedSentCommentId]);
+
   const header = (
     <View style={styles.header}>
       <PostCard post={post} onOpenActions={onOpenActions} />
@@ -66,9 +72,7 @@ export function PostThread({ post, onOpenActions }: { post: Post; onOpenActions(
 
   return (
     <ComposerLayout
-      composer={
-        canComment && <CommentComposer post={post} comments={comments} onSent={() => listRef.current?.scrollToEnd()} />
-      }
+      composer={canComment && <CommentComposer post={post} comments={comments} onSent={setSentCommentId} />}
     >
       <FlashList
         ref={listRef}
