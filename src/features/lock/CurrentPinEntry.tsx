@@ -19,6 +19,12 @@ export function CurrentPinEntry({ onSubmit, ...props }: CurrentPinEntryProps) {
   const { t } = useTranslation();
   const { lockController, sessionController } = useRuntime();
   const [isResetting, setIsResetting] = useState(false);
+  // Failures survive a restart, so the user is warned before the next attempt.
+  const [hint] = useState(() =>
+    lockController.record.get()?.failureCount
+      ? t('lock.pin.remaining', { count: lockController.getRemainingAttemptCount() })
+      : undefined,
+  );
 
   async function submitPin(pin: string) {
     const isCorrect = await onSubmit(pin);
@@ -27,7 +33,7 @@ export function CurrentPinEntry({ onSubmit, ...props }: CurrentPinEntryProps) {
 
   return (
     <OverlayHost>
-      <PinEntry {...props} onSubmit={submitPin}>
+      <PinEntry {...props} hint={hint} onSubmit={submitPin}>
         <Button variant="onHeroText" label={t('lock.forgot.action')} onPress={() => setIsResetting(true)} />
       </PinEntry>
       <ConfirmationDialog

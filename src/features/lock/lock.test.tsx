@@ -77,6 +77,7 @@ describe('the lock screen', () => {
       await screen.findByText(`Wrong PIN. ${remaining} left.`);
     }
     await phone.launch();
+    await screen.findByText('1 try left');
     await typeInto('PIN', WRONG_PIN);
 
     expect(await screen.findByText(/The PIN was wrong 5 times/)).toBeOnTheScreen();

@@ -35,8 +35,8 @@ export function SettingsScreen() {
           />
           <ListRow
             icon="notifications-outline"
-            title={t('settings.notifications.title')}
-            subtitle={t('settings.notifications.summary')}
+            title={t('notifications.settings.title')}
+            subtitle={t('settings.notificationsSummary')}
             onPress={() => router.push('/notification-settings')}
           />
           <ListRow
@@ -55,7 +55,7 @@ export function SettingsScreen() {
           />
           <ListRow
             icon="ban-outline"
-            title={t('settings.blockedUsers.title')}
+            title={t('moderation.blockedUsers.title')}
             subtitle={blocks && blockSummary}
             onPress={() => router.push('/blocked-users')}
           />

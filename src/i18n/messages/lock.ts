@@ -38,6 +38,8 @@ export const lock = defineMessages({
       mismatch: 'The PINs didn’t match. Choose it again.',
       wrong_one: 'Wrong PIN. {{count}} try left.',
       wrong_other: 'Wrong PIN. {{count}} tries left.',
+      remaining_one: '{{count}} try left',
+      remaining_other: '{{count}} tries left',
       deleteDigit: 'Delete digit',
     },
     forgot: {
@@ -83,6 +85,8 @@ export const lock = defineMessages({
       mismatch: 'PIN ไม่ตรงกัน กรุณาตั้งใหม่',
       wrong_one: 'PIN ไม่ถูกต้อง ลองได้อีก {{count}} ครั้ง',
       wrong_other: 'PIN ไม่ถูกต้อง ลองได้อีก {{count}} ครั้ง',
+      remaining_one: 'ลองได้อีก {{count}} ครั้ง',
+      remaining_other: 'ลองได้อีก {{count}} ครั้ง',
       deleteDigit: 'ลบตัวเลข',
     },
     forgot: {

@@ -4,9 +4,8 @@ export const settings = defineMessages({
   en: {
     accountTitle: 'Your account',
     version: 'Chaikha {{version}}',
-    notifications: { title: 'Notifications', summary: 'Phone alerts and e-mail' },
+    notificationsSummary: 'Phone alerts and e-mail',
     blockedUsers: {
-      title: 'Blocked users',
       none: 'None',
       count_one: '{{count}} person',
       count_other: '{{count}} people',
@@ -39,6 +38,7 @@ export const settings = defineMessages({
       title: 'My homes',
       count_one: '{{count}} home',
       count_other: '{{count}} homes',
+      intro: 'Open a home to see who has access to it, or to leave it.',
       selected: 'Selected',
       detailTitle: 'Home details',
     },
@@ -87,8 +87,8 @@ export const settings = defineMessages({
   th: {
     accountTitle: 'บัญชีของคุณ',
     version: 'ชายคา เวอร์ชัน {{version}}',
-    notifications: { title: 'การแจ้งเตือน', summary: 'แจ้งเตือนในเครื่องและทางอีเมล' },
-    blockedUsers: { title: 'ผู้ใช้ที่บล็อก', none: 'ไม่มี', count_one: '{{count}} คน', count_other: '{{count}} คน' },
+    notificationsSummary: 'แจ้งเตือนในเครื่องและทางอีเมล',
+    blockedUsers: { none: 'ไม่มี', count_one: '{{count}} คน', count_other: '{{count}} คน' },
     profile: {
       edit: 'แก้ไข',
       editName: 'แก้ไขชื่อ',
@@ -117,6 +117,7 @@ export const settings = defineMessages({
       title: 'บ้านของฉัน',
       count_one: '{{count}} หลัง',
       count_other: '{{count}} หลัง',
+      intro: 'แตะที่บ้านเพื่อดูว่าใครเข้าถึงได้บ้าง หรือเพื่อออกจากบ้านนั้น',
       selected: 'เลือกอยู่',
       detailTitle: 'รายละเอียดบ้าน',
     },
@@ -150,12 +151,12 @@ export const settings = defineMessages({
       keptTitle: 'สิ่งที่ยังอยู่',
       kept: {
         finance: 'ใบแจ้งหนี้ การชำระเงิน ใบเสร็จ และรายการแจ้งซ่อมจะอยู่กับบ้าน ยอดค้างชำระยังต้องชำระตามเดิม',
-        content: 'โพสต์ ความคิดเห็น และข้อความของคุณจะแสดงในชื่อ “อดีตลูกบ้าน”',
+        content: 'โพสต์ ความคิดเห็น และข้อความของคุณจะแสดงในชื่อ “อดีตผู้พักอาศัย”',
       },
       eraseContent: 'ลบสิ่งที่ฉันเขียนด้วย',
       eraseContentHint: 'โพสต์ ความคิดเห็น และข้อความ พร้อมรูปที่แนบ',
       confirmTitle: 'ลบบัญชีถาวร?',
-      confirmKeeping: 'บัญชีจะกู้คืนไม่ได้ สิ่งที่คุณเขียนจะยังอยู่ในชื่อ “อดีตลูกบ้าน” และกลับมาลบเองภายหลังไม่ได้',
+      confirmKeeping: 'บัญชีจะกู้คืนไม่ได้ สิ่งที่คุณเขียนจะยังอยู่ในชื่อ “อดีตผู้พักอาศัย” และกลับมาลบเองภายหลังไม่ได้',
       confirmErasing: 'บัญชี รวมถึงโพสต์ ความคิดเห็น ข้อความ และรูปของคุณจะกู้คืนไม่ได้',
       confirm: 'ลบถาวร',
     },

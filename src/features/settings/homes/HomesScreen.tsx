@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button, DetailScreen, RowCard, ScrollContent } from '@/components';
+import { AppText, Button, DetailScreen, RowCard, ScrollContent } from '@/components';
 import { useSession } from '@/session';
 
 import { HomeRow } from './HomeRow';
@@ -12,6 +12,7 @@ export function HomesScreen() {
   return (
     <DetailScreen title={t('settings.homes.title')}>
       <ScrollContent>
+        <AppText color="muted">{t('settings.homes.intro')}</AppText>
         <RowCard>
           {memberships.map((home) => (
             <HomeRow

@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useApi, useIsOnline } from '@/api';
 import {
-  Button,
   ConfirmationDialog,
   DetailScreen,
   ErrorNotice,
   goBack,
   GoneState,
+  ListRow,
   RowCard,
   ScrollContent,
   useToast,
@@ -47,13 +47,16 @@ function MembershipDetails({ home, leaving }: { home: Membership; leaving: Retur
           <HomeRow home={home} />
         </RowCard>
         <HomeMembers home={home} query={membersQuery} />
-        <Button
-          variant="destructiveText"
-          icon="log-out-outline"
-          label={t('settings.leave.action')}
-          isDisabled={!isOnline}
-          onPress={() => setIsConfirming(true)}
-        />
+        <RowCard>
+          <ListRow
+            icon="log-out-outline"
+            tone="error"
+            title={t('settings.leave.action')}
+            trailing={null}
+            isDisabled={!isOnline}
+            onPress={() => setIsConfirming(true)}
+          />
+        </RowCard>
       </ScrollContent>
       <ConfirmationDialog
         isVisible={isConfirming}
