@@ -24,7 +24,7 @@ captureScreens('bookings', async ({ page, t, tap, capture }) => {
   await page.getByText(t('errors.booking_limit_reached')).waitFor();
   await capture('facility-limit-reached');
 
-  await tap('bookings.list.title');
+  await tap('bookings.slots.viewBookings');
   await capture('my-bookings');
   await tap('bookings.status.pending');
   await capture('booking');

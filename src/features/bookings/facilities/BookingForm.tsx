@@ -39,7 +39,7 @@ function LimitNotice({ facility }: { facility: Facility }) {
     <Notice
       tone="warning"
       message={t('errors.booking_limit_reached')}
-      action={{ label: t('bookings.list.title'), onPress: () => router.push('/bookings') }}
+      action={{ label: t('bookings.slots.viewBookings'), onPress: () => router.push('/bookings') }}
     />
   );
 }
@@ -108,6 +108,7 @@ export function BookingForm({ facility }: { facility: Facility }) {
           selectedDateKey={dateKey}
           onSelect={(nextDateKey) => changeSelection({ dateKey: nextDateKey })}
         />
+        <TimeZoneNote />
         <StaleDataNotice query={busyQuery} />
         {busyQuery.data ? (
           <SlotGrid
@@ -118,7 +119,6 @@ export function BookingForm({ facility }: { facility: Facility }) {
         ) : (
           <QueryPlaceholder query={busyQuery} skeleton={<SlotGridSkeleton />} />
         )}
-        <TimeZoneNote />
       </ScrollContent>
     </DetailScreen>
   );

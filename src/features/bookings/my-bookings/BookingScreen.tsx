@@ -3,9 +3,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useApi } from '@/api';
 import {
   AppText,
   Button,
+  CancellationButton,
   Card,
   HeaderOverlap,
   IconTile,
@@ -20,10 +22,9 @@ import { useCurrentTime, useLocale } from '@/i18n';
 import { HomeDetailScreen, useSession } from '@/session';
 import { spacing } from '@/theme';
 
-import { formatTimeRange, getFacilityIcon } from '../booking-format';
+import { formatInterval, formatTimeRange, getFacilityIcon } from '../booking-format';
 import { useBooking, useFacilityName } from '../queries';
 import { BookingStatusChip } from './BookingStatusChip';
-import { CancelBookingButton } from './CancelBookingButton';
 
 function BookingDetails({ booking }: { booking: Booking }) {
   const { t } = useTranslation();
@@ -70,6 +71,8 @@ function BookingDetails({ booking }: { booking: Booking }) {
 
 function BookingActions({ booking }: { booking: Booking }) {
   const { t } = useTranslation();
+  const locale = useLocale();
+  const { callFunction } = useApi();
   const { userId } = useSession();
   const isCancellable = isBookingCancellable(booking, useCurrentTime());
   const { facilityId } = booking;
@@ -90,7 +93,13 @@ function BookingActions({ booking }: { booking: Booking }) {
         </AppText>
       )}
       <Button variant="secondary" label={t('bookings.detail.askOffice')} onPress={() => router.push('/office-chat')} />
-      {booking.userId === userId && <CancelBookingButton booking={booking} />}
+      {booking.userId === userId && (
+        <CancellationButton
+          icon="calendar-clear-outline"
+          labels={t('bookings.cancel', { returnObjects: true, time: formatInterval(booking, locale, t) })}
+          onCancel={() => callFunction('cancelBooking', { bookingId: booking.id })}
+        />
+      )}
     </>
   );
 }

@@ -3,9 +3,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useApi } from '@/api';
 import {
   AppText,
   Button,
+  CancellationButton,
   Card,
   HeaderOverlap,
   IconTile,
@@ -24,7 +26,6 @@ import { useRepair } from '../queries';
 import { getVisitTime, ICON_BY_CATEGORY } from '../repair-display';
 import { RepairGate } from '../RepairGate';
 import { RepairStatusLine } from '../RepairStatusLine';
-import { CancelRepairButton } from './CancelRepairButton';
 import { RatingCard } from './RatingCard';
 import { RepairTimeline } from './RepairTimeline';
 
@@ -70,6 +71,7 @@ function RepairDetails({ repair }: { repair: RepairRequest }) {
 function RepairActions({ repair }: { repair: RepairRequest }) {
   const { t } = useTranslation();
   const { userId } = useSession();
+  const { callFunction } = useApi();
   const { formatShortDate } = useDateFormatter();
   const isCancellable = repair.userId === userId && REPAIR_STATUS_TRANSITIONS[repair.status].includes('cancelled');
   const text = t('repairs.detail.chatText', {
@@ -85,7 +87,13 @@ function RepairActions({ repair }: { repair: RepairRequest }) {
         label={t('repairs.detail.askOffice')}
         onPress={() => router.push({ pathname: '/office-chat', params: { text } })}
       />
-      {isCancellable && <CancelRepairButton repairId={repair.id} />}
+      {isCancellable && (
+        <CancellationButton
+          icon="construct-outline"
+          labels={t('repairs.cancel', { returnObjects: true })}
+          onCancel={() => callFunction('cancelRepairRequest', { repairId: repair.id })}
+        />
+      )}
     </>
   );
 }

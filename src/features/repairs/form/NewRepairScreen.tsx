@@ -1,5 +1,5 @@
 import { isBlankText, REPAIR_LOCATIONS } from '@chaikha/domain';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -27,6 +27,7 @@ import { useRepairForm } from './useRepairForm';
 function RepairForm() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   const { showSuccess } = useToast();
   const { values, errors, changeValues, submitRequest, mutation, isSubmitted, draft } = useRepairForm();
 
@@ -36,8 +37,9 @@ function RepairForm() {
     router.replace({ pathname: '/repairs/[repairId]', params: { repairId: values.repairId } });
   });
   useEffect(() => {
-    if (isSubmitted) openRequest();
-  }, [isSubmitted]);
+    // router.replace acts on the focused screen, which may be one that a notification opened in the meantime.
+    if (isSubmitted && isFocused) openRequest();
+  }, [isSubmitted, isFocused]);
 
   const footer = (
     <>
