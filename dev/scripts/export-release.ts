@@ -1,9 +1,14 @@
 import { exportReleaseBundle } from './release-bundle';
 
-// Exports the Android and iOS release bundles, and fails when either contains development or test code.
+const FORBIDDEN_SOURCES = [
+  /^\/?(dev|tests|benchmarks)\//,
+  // 1.3 MB, which comes with any Paper import that its Babel plugin cannot map or that draws an icon.
+  /MaterialCommunityIcons\.ttf$/,
+];
+
 for (const platform of ['android', 'ios'] as const) {
   const { sources, bytecodeBytes, assetBytes } = exportReleaseBundle(platform);
-  const forbiddenSources = sources.filter((source) => /^\/?(dev|tests|benchmarks)\//.test(source));
+  const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCES.some((pattern) => pattern.test(source)));
   if (forbiddenSources.length > 0) {
     throw new Error(`The ${platform} release bundle contains ${forbiddenSources.join(', ')}.`);
   }

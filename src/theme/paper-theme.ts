@@ -1,18 +1,20 @@
 import { StyleSheet } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme, useTheme } from 'react-native-paper';
+import { DefaultTheme, type MD3Theme, useTheme } from 'react-native-paper';
 
 import { type Colors, darkColors, lightColors } from './colors';
 import { typography } from './typography';
 
 type AppTheme = MD3Theme & { tokens: Colors };
 
-function createTheme(base: MD3Theme, tokens: Colors): AppTheme {
+// Paper's Babel plugin cannot rewrite MD3LightTheme or MD3DarkTheme: importing either bundles all of Paper and its icon font.
+function createTheme(tokens: Colors, isDark: boolean): AppTheme {
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: isDark,
     tokens,
-    fonts: { ...base.fonts, ...typography, default: typography.body },
+    fonts: { ...DefaultTheme.fonts, ...typography, default: typography.body },
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: tokens.primary,
       onPrimary: tokens.onPrimary,
       background: tokens.page,
@@ -28,7 +30,7 @@ function createTheme(base: MD3Theme, tokens: Colors): AppTheme {
   };
 }
 
-export const THEMES = { light: createTheme(MD3LightTheme, lightColors), dark: createTheme(MD3DarkTheme, darkColors) };
+export const THEMES = { light: createTheme(lightColors, false), dark: createTheme(darkColors, true) };
 
 export function useColors(): Colors {
   return useTheme<AppTheme>().tokens;
