@@ -36,7 +36,7 @@ function createBanner({ title, body }: SystemAlert): HTMLElement {
   return banner;
 }
 
-/** Stands in for the phone's notification centre with one tappable banner over the page. */
+/** Stands in for the phone's notification centre with one tappable banner, which stays if the pointer is over it. */
 export function createBannerAlerts(): SystemAlerts {
   const tapHandlers = new Set<(payload: unknown) => void>();
   const getPermission = async () => (localStorage.getItem(PERMISSION_STORAGE_KEY) ?? 'granted') as AlertPermission;
@@ -60,7 +60,7 @@ export function createBannerAlerts(): SystemAlerts {
       shownAlert?.banner.remove();
       shownAlert = { id: alert.id, banner };
       document.body.append(banner);
-      setTimeout(() => banner.remove(), BANNER_DURATION_MS);
+      setTimeout(() => banner.matches(':hover') || banner.remove(), BANNER_DURATION_MS);
     },
 
     async dismissAlert(id) {

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { DEMO_RESIDENTS } from '../../dev/seed/accounts';
-import { createResidentWithHome, FUNCTIONS_URL, office } from '../support';
+import { createEstate, createResidentWithHome, FUNCTIONS_URL, joinHome, office } from '../support';
 import { captureScreens, captureStates, signIn } from '../support/browser';
-import { waitForPushToken } from '../support/notifications';
+import { buildNotification, storeNotifications, waitForPushToken } from '../support/notifications';
 
 function setAlertPermission(page: Page, permission: string) {
   return page.addInitScript((value) => localStorage.setItem('alert-permission', value), permission);
@@ -36,7 +36,7 @@ captureStates('notification states', async ({ page, t, tap, capture }) => {
 
   await waitForPushToken(resident.userId);
   await office.logPackage({ unitId: resident.unitId, carrier: 'Flash Express' });
-  await page.getByTestId('push-banner').waitFor();
+  await page.getByTestId('push-banner').hover();
   await capture('push-banner');
   await page.getByTestId('push-banner').click();
   await page.getByRole('button', { name: 'Show QR' }).waitFor();
@@ -56,4 +56,21 @@ captureStates('denied alerts', async ({ page, tap, capture }) => {
   await tap('notifications.inbox.title');
   await tap('notifications.inbox.openSettings');
   await capture('notification-settings-denied');
+});
+
+captureStates('push of an ended home', async ({ page, t, capture }) => {
+  const resident = await createResidentWithHome();
+  const { projectId, unitId } = await createEstate({ name: 'Baan Lamduan', unitLabel: '88/14' });
+  const membershipId = await joinHome(resident, unitId);
+  await page.unroute(`${FUNCTIONS_URL}/listPushes`);
+  await signIn(page, resident.email);
+  await waitForPushToken(resident.userId);
+  await storeNotifications([buildNotification({ ...resident, projectId, unitId })]);
+  await page.getByTestId('push-banner').hover();
+
+  await office.endMembership({ membershipId });
+  await page.getByRole('button', { name: t('notifications.inbox.title'), exact: true }).waitFor();
+  await page.getByTestId('push-banner').click();
+  await page.getByText(t('notifications.link.endedHomeTitle')).waitFor();
+  await capture('push-ended-home');
 });
