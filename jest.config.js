@@ -60,6 +60,6 @@ module.exports = {
       '<rootDir>/src/**/*.test.{ts,tsx}',
       '<rootDir>/tests/phone/*.test.tsx',
     ]),
-    createPhoneProject('android', [ACCEPTANCE_TESTS, '<rootDir>/src/**/*.android.test.{ts,tsx}']),
+    createPhoneProject('android', [ACCEPTANCE_TESTS]),
   ],
 };

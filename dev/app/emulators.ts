@@ -1,6 +1,10 @@
 import { FUNCTIONS_REGION } from '@chaikha/domain';
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+import {
+  connectFirestoreEmulator as connectLiteEmulator,
+  getFirestore as getLiteFirestore,
+} from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
 import type { Backend } from '@/services';
@@ -13,6 +17,7 @@ export const DEMO_FIREBASE_OPTIONS = { projectId: DEMO_PROJECT_ID, apiKey: 'demo
 export function connectToEmulators(backend: Backend, host: string, ports: Ports): Backend {
   connectAuthEmulator(backend.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(backend.firestore, host, ports.firestore);
+  connectLiteEmulator(getLiteFirestore(backend.firestore.app), host, ports.firestore);
   connectFunctionsEmulator(backend.functions, host, ports.functions);
   return { ...backend, mediaUrl: `http://${host}:${ports.functions}/${DEMO_PROJECT_ID}/${FUNCTIONS_REGION}/media` };
 }

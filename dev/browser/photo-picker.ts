@@ -25,7 +25,7 @@ export const photoPicker: PhotoPicker = {
         multiple: maxCount > 1,
       });
       if (source === 'camera') input.capture = 'environment';
-      input.onchange = () => resolve(Promise.all([...(input.files ?? [])].map(createPickedPhoto)));
+      input.onchange = () => resolve(Promise.all(Array.from(input.files ?? []).map(createPickedPhoto)));
       input.oncancel = () => resolve([]);
       input.click();
     }),

@@ -1,5 +1,5 @@
 import { DEMO_RESIDENTS } from '../../dev/seed/accounts';
-import { createResidentWithHome } from '../support';
+import { createResidentWithHome, office } from '../support';
 import { captureScreens, captureStates, signIn } from '../support/browser';
 
 captureScreens('Home', async ({ page, t, capture }) => {
@@ -18,4 +18,16 @@ captureStates('Home states', async ({ page, t, capture }) => {
 
   await page.context().setOffline(true);
   await capture('home-offline');
+});
+
+captureStates('first load', async ({ page, tap, capture }) => {
+  const resident = await createResidentWithHome();
+  await office.issueInvoice({ unitId: resident.unitId });
+  await signIn(page, resident.email);
+  await page.getByText('฿1,500.00').waitFor();
+
+  await page.route('**/Listen/channel**', (route) => route.abort());
+  await tap('dashboard.shortcuts.vehicles');
+  await page.getByTestId('skeleton').last().waitFor();
+  await capture('list-loading', { isLoading: true });
 });

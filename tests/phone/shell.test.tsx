@@ -1,0 +1,33 @@
+import { screen } from '@testing-library/react-native';
+
+import { createResidentWithHome, office } from '../support';
+import { allowConsoleMessage, closeApp, launchAs, openLink, press } from '../support/phone';
+
+test('an unknown link says so and leads back to Home', async () => {
+  await launchAs(await createResidentWithHome());
+
+  await openLink('chaikha://no-such-page');
+  await screen.findByText('This link doesn’t work');
+  await press('Go to Home');
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+test('a screen that throws shows the error screen, and Retry recovers', async () => {
+  allowConsoleMessage(/TypeError/);
+  const resident = await createResidentWithHome();
+  await office.issueInvoice({ unitId: resident.unitId, total: 1500 });
+  const phone = await launchAs(resident);
+  await phone.waitForStoredText('"total":1500');
+  await closeApp();
+  phone.storage.items.set(
+    'query-cache',
+    phone.storage.items.get('query-cache').replace('"displayName":"Mali S."', '"displayName":7'),
+  );
+
+  await phone.launch();
+  await screen.findByText('Something went wrong');
+  await press('Retry');
+
+  expect(await screen.findByText('฿1,500.00')).toBeOnTheScreen();
+});
