@@ -69,6 +69,7 @@ export const settings = defineMessages({
         profile: 'Your name and e-mail',
         access: 'Your access to every home, on every device',
         records: 'Your inbox, blocked users and upcoming bookings',
+        content: 'Your posts, comments and messages, with their photos',
       },
       keptTitle: 'What stays',
       kept: {
@@ -90,7 +91,7 @@ export const settings = defineMessages({
     notificationsSummary: 'แจ้งเตือนในเครื่องและทางอีเมล',
     blockedUsers: { none: 'ไม่มี', count_one: '{{count}} คน', count_other: '{{count}} คน' },
     profile: {
-      edit: 'แก้ไข',
+      edit: 'แก้ไขชื่อ',
       editName: 'แก้ไขชื่อ',
       saved: 'บันทึกชื่อแล้ว',
       hint: 'นิติบุคคลและคนในบ้านจะเห็นชื่อนี้ ส่วนโพสต์ก่อนหน้านี้จะยังแสดงชื่อเดิม',
@@ -147,6 +148,7 @@ export const settings = defineMessages({
         profile: 'ชื่อและอีเมลของคุณ',
         access: 'สิทธิ์เข้าถึงบ้านทุกหลัง บนทุกอุปกรณ์',
         records: 'การแจ้งเตือน รายชื่อที่บล็อก และการจองที่ยังไม่ถึงเวลา',
+        content: 'โพสต์ ความคิดเห็น และข้อความของคุณ พร้อมรูปที่แนบ',
       },
       keptTitle: 'สิ่งที่ยังอยู่',
       kept: {

@@ -81,6 +81,7 @@ export function DeleteAccountScreen() {
             t('settings.deletion.deleted.profile'),
             t('settings.deletion.deleted.access'),
             t('settings.deletion.deleted.records'),
+            ...(shouldDeleteContent ? [t('settings.deletion.deleted.content')] : []),
           ]}
         />
         <OutcomeCard

@@ -2,10 +2,10 @@ import type { Device } from '@chaikha/domain';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/api';
-import { AppText, Button, ListRow, StatusChip } from '@/components';
+import { StatusChip } from '@/components';
 import { useDateFormatter } from '@/i18n';
 
-import { rowButtonStyle } from '../row-button-style';
+import { ActionRow } from '../ActionRow';
 
 const PLATFORM_ICONS = { ios: 'logo-apple', android: 'logo-android', other: 'desktop-outline' } as const;
 
@@ -20,30 +20,27 @@ export function DeviceRow({ device, isCurrent, onSignOut }: DeviceRowProps) {
   const { formatDayAndTime } = useDateFormatter();
   const isOnline = useIsOnline();
   const platform = device.platform === 'ios' || device.platform === 'android' ? device.platform : 'other';
+  const rowProps = {
+    icon: PLATFORM_ICONS[platform],
+    title: device.name,
+    subtitle: t(`settings.devices.platform.${platform}`),
+  };
 
-  const signOutButton = (
-    <Button
-      variant="destructiveText"
-      label={t('auth.signOut.action')}
-      accessibilityLabel={t('settings.devices.signOutDevice', { name: device.name })}
-      isDisabled={!isOnline}
-      onPress={onSignOut}
-      style={rowButtonStyle}
-    />
-  );
-
+  if (isCurrent) {
+    const chip = <StatusChip tone="success" label={t('settings.devices.current')} />;
+    return <ActionRow {...rowProps} detail={t('settings.devices.activeNow')} chip={chip} />;
+  }
   return (
-    <ListRow
-      icon={PLATFORM_ICONS[platform]}
-      title={device.name}
-      subtitle={t(`settings.devices.platform.${platform}`)}
-      trailing={isCurrent ? <StatusChip tone="success" label={t('settings.devices.current')} /> : signOutButton}
-    >
-      <AppText variant="caption" color="muted">
-        {isCurrent
-          ? t('settings.devices.activeNow')
-          : t('settings.devices.lastSeen', { time: formatDayAndTime(device.lastSeen) })}
-      </AppText>
-    </ListRow>
+    <ActionRow
+      {...rowProps}
+      detail={t('settings.devices.lastSeen', { time: formatDayAndTime(device.lastSeen) })}
+      button={{
+        variant: 'destructiveText',
+        label: t('auth.signOut.action'),
+        accessibilityLabel: t('settings.devices.signOutDevice', { name: device.name }),
+        isDisabled: !isOnline,
+        onPress: onSignOut,
+      }}
+    />
   );
 }

@@ -3,21 +3,11 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { QueryResult } from '@/api';
-import {
-  AppText,
-  Avatar,
-  Button,
-  ListRow,
-  QueryPlaceholder,
-  RowCard,
-  SectionTitle,
-  SkeletonRows,
-  StaleDataNotice,
-} from '@/components';
+import { AppText, Avatar, QueryPlaceholder, RowCard, SectionTitle, SkeletonRows, StaleDataNotice } from '@/components';
 import { useDateFormatter } from '@/i18n';
 import { homeSelected, useClientDispatch } from '@/store';
 
-import { rowButtonStyle } from '../row-button-style';
+import { ActionRow } from '../ActionRow';
 
 function MemberRow({ home, member }: { home: Membership; member: HomeMember }) {
   const { t } = useTranslation();
@@ -31,27 +21,21 @@ function MemberRow({ home, member }: { home: Membership; member: HomeMember }) {
     router.push({ pathname: '/office-chat', params: { text } });
   }
 
-  const removalButton = (
-    <Button
-      variant="text"
-      label={t('settings.people.requestRemoval')}
-      accessibilityLabel={t('settings.people.requestRemovalOf', { name })}
-      onPress={openRemovalRequest}
-      style={rowButtonStyle}
-    />
-  );
+  const removalButton = {
+    variant: 'text',
+    label: t('settings.people.requestRemoval'),
+    accessibilityLabel: t('settings.people.requestRemovalOf', { name }),
+    onPress: openRemovalRequest,
+  } as const;
 
   return (
-    <ListRow
+    <ActionRow
       leading={<Avatar name={name} />}
       title={member.isCurrentUser ? t('settings.people.you', { name }) : name}
       subtitle={t(`memberships.role.${member.role}`)}
-      trailing={!member.isCurrentUser && removalButton}
-    >
-      <AppText variant="caption" color="muted">
-        {t('settings.people.joined', { date: formatFullDate(member.joinedAt) })}
-      </AppText>
-    </ListRow>
+      detail={t('settings.people.joined', { date: formatFullDate(member.joinedAt) })}
+      button={member.isCurrentUser ? undefined : removalButton}
+    />
   );
 }
 
