@@ -65,7 +65,7 @@ export const bookings = defineMessages({
     facilities: {
       title: 'จองพื้นที่ส่วนกลาง',
       listTitle: 'พื้นที่ส่วนกลาง',
-      hours: 'เปิด {{openFrom}}–{{openTo}} · รอบละ\u00a0{{slotMinutes}}\u00a0นาที',
+      hours: 'เปิด {{openFrom}}–{{openTo}} · รอบ\u2060ละ\u00a0{{slotMinutes}}\u00a0นาที',
       emptyTitle: 'ยังไม่มีพื้นที่เปิดให้จอง',
       emptyMessage: 'พื้นที่ส่วนกลางที่นิติบุคคลเปิดให้จองจะแสดงที่นี่',
       unknownName: 'พื้นที่ส่วนกลาง',
