@@ -26,7 +26,7 @@ captureScreens('sign-in and Join Home', async ({ page, t, tap, capture }) => {
   await capture('create-profile');
   await tap('common.continue');
 
-  await page.getByLabel(t('memberships.join.label')).fill(DEMO_INVITE_CODES.expired);
+  await page.getByRole('textbox', { name: t('memberships.join.label') }).fill(DEMO_INVITE_CODES.expired);
   await tap('memberships.join.submit');
   await expect(page.getByText(t('errors.invite_code_expired'))).toBeVisible();
   await capture('join-home');

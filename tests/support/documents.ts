@@ -24,7 +24,7 @@ import { waitUntil } from './wait';
 export { deleteField, serverTimestamp } from 'firebase/firestore/lite';
 
 // The SDK logs a warning for each denied request, which many tests expect.
-setLogLevel('error');
+setLogLevel('silent');
 
 const BATCH_SIZE = 500;
 

@@ -20,9 +20,9 @@ export const dashboard = defineMessages({
   },
   th: {
     greeting: {
-      morning: 'สวัสดีตอนเช้า คุณ{{name}}',
-      afternoon: 'สวัสดีตอนบ่าย คุณ{{name}}',
-      evening: 'สวัสดีตอนเย็น คุณ{{name}}',
+      morning: 'สวัสดีตอนเช้า คุณ {{name}}',
+      afternoon: 'สวัสดีตอนบ่าย คุณ {{name}}',
+      evening: 'สวัสดีตอนเย็น คุณ {{name}}',
     },
     shortcuts: {
       officeChat: 'แชทนิติฯ',
@@ -31,7 +31,7 @@ export const dashboard = defineMessages({
       news: 'ข่าวสาร',
       repairs: 'แจ้งซ่อม',
     },
-    unread: '{{label}} ยังไม่อ่าน {{badge}}',
+    unread: '{{label}} {{badge}} ข้อความใหม่',
     activityFailed: 'พัสดุ การจอง หรือการแจ้งซ่อมอาจแสดงไม่ครบ',
     summary: {
       due: 'ค้างชำระ {{amount}}',

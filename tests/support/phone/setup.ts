@@ -2,7 +2,6 @@ import './native-mocks';
 
 import { configure } from '@testing-library/react-native';
 import { setLogLevel } from 'firebase/firestore';
-import { setLogLevel as setLiteLogLevel } from 'firebase/firestore/lite';
 import { setUpTests } from 'react-native-reanimated';
 
 import { assertConsoleIsClean, installConsoleGuard } from './console-guard';
@@ -16,7 +15,6 @@ trackTimers();
 setUpTests();
 // The SDK logs every lost connection, which these tests cause on purpose.
 setLogLevel('silent');
-setLiteLogLevel('silent');
 configure({ asyncUtilTimeout: Number(process.env.SCREEN_TIMEOUT_MS ?? 45_000) });
 
 beforeEach(() => {
