@@ -5,6 +5,8 @@ import { captureScreens, captureStates, chooseFiles, openRoute, signIn } from '.
 captureScreens('bills', async ({ page, t, tap, capture }) => {
   await signIn(page, DEMO_RESIDENTS[0].email);
   await tap('common.tabs.bills', 'tab');
+  await page.getByText(t('bills.invoices.status.paid'), { exact: true }).first().waitFor();
+  await page.getByText(t('paymentReports.summary.rejected', { count: 1 })).waitFor();
   await capture('bills-invoices');
 
   await tap('bills.invoices.status.overdue');
@@ -24,7 +26,7 @@ captureScreens('bills', async ({ page, t, tap, capture }) => {
   await capture('receipt');
   await tap('common.back');
 
-  await tap('bills.reportPayment');
+  await page.getByRole('button', { name: t('bills.reportPayment'), exact: true }).click();
   await tap('paymentReports.form.attachSlip');
   await capture('photo-source');
   await chooseFiles(page, t('photos.gallery'), SLIP_JPEG_PATH);

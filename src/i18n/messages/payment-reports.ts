@@ -16,6 +16,7 @@ export const paymentReports = defineMessages({
     draft: {
       title: 'Finish your payment report',
       message: 'It hasn’t been sent to the office yet',
+      available: 'You also have an unfinished report. Filling in this one replaces it.',
       restored: 'This is the report that you started earlier.',
       startOver: 'Start over',
     },
@@ -85,6 +86,7 @@ export const paymentReports = defineMessages({
     draft: {
       title: 'แจ้งชำระเงินต่อให้เสร็จ',
       message: 'รายการนี้ยังไม่ได้ส่งให้นิติบุคคล',
+      available: 'คุณมีรายการที่กรอกค้างไว้ หากกรอกรายการนี้จะแทนที่รายการเดิม',
       restored: 'นี่คือรายการที่คุณกรอกค้างไว้',
       startOver: 'เริ่มใหม่',
     },

@@ -50,23 +50,24 @@ function AmountDifferenceNote({ differenceSatang }: { differenceSatang: number }
 }
 
 interface ReportFormProps {
-  /** Used unless the home has a draft. */
   initialValues: ReportValues;
+  /** Whether the home's draft replaces `initialValues`; otherwise the form only offers it. */
+  shouldRestoreDraft: boolean;
   payableInvoices: Invoice[];
 }
 
-export function ReportForm({ initialValues, payableInvoices }: ReportFormProps) {
+export function ReportForm({ initialValues, shouldRestoreDraft, payableInvoices }: ReportFormProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const currentTime = useCurrentTime().getTime();
   const { showSuccess } = useToast();
   const draft = useReportDraft();
-  const [isRestored, setIsRestored] = useState(draft.values !== undefined);
+  const [isRestored, setIsRestored] = useState(shouldRestoreDraft && draft.values !== undefined);
   const [isEdited, setIsEdited] = useState(isRestored);
 
   const form = useForm({
     resolver: zodResolver(createReportSchema(payableInvoices, t)),
-    defaultValues: draft.values ?? initialValues,
+    defaultValues: (shouldRestoreDraft && draft.values) || initialValues,
   });
   const invoiceIds = useController({ control: form.control, name: 'invoiceIds' });
   const amountText = useController({ control: form.control, name: 'amountText' });
@@ -94,6 +95,12 @@ export function ReportForm({ initialValues, payableInvoices }: ReportFormProps) 
       invoiceIds: invoices.map(({ id }) => id),
       ...(!form.getValues('isAmountFixed') && { amountText: formatAmountDue(invoices) }),
     });
+  }
+
+  function restoreDraft() {
+    form.reset(draft.values);
+    setIsRestored(true);
+    setIsEdited(true);
   }
 
   function startOver() {
@@ -133,6 +140,13 @@ export function ReportForm({ initialValues, payableInvoices }: ReportFormProps) 
   return (
     <HomeDetailScreen title={t('bills.reportPayment')} footer={footer}>
       <ScrollContent>
+        {draft.values && !isEdited && (
+          <Notice
+            tone="info"
+            message={t('paymentReports.draft.available')}
+            action={{ label: t('common.continue'), onPress: restoreDraft }}
+          />
+        )}
         {isRestored && (
           <Notice
             tone="info"

@@ -64,7 +64,15 @@ function NewReport({ balance, previousReport }: { balance: Balance; previousRepo
       </PlaceholderScreen>
     );
   }
-  return <ReportForm initialValues={initialValues} payableInvoices={payableInvoices} />;
+  // The invoices or the amount that a link names win over an earlier draft.
+  const shouldRestoreDraft = !invoiceIds && !previousReport;
+  return (
+    <ReportForm
+      initialValues={initialValues}
+      shouldRestoreDraft={shouldRestoreDraft}
+      payableInvoices={payableInvoices}
+    />
+  );
 }
 
 function Resubmission({ balance, previousReportId }: { balance: Balance; previousReportId: string }) {

@@ -12,6 +12,7 @@ import {
   createPickedPhoto,
   injectFault,
   launchAs,
+  openLink,
   press,
   pressHardwareBack,
   requestedUrls,
@@ -214,6 +215,20 @@ describe('drafts', () => {
     await press('Start over');
 
     expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('1,500.00');
+  });
+
+  test('the amount from Pay wins over an earlier draft, which stays on offer', async () => {
+    const { phone, invoiceIds } = await openForm();
+    await typeInto(AMOUNT_LABEL, '1234.56');
+    await phone.waitForStoredText('1234.56');
+
+    await phone.launch();
+    await screen.findByText('Finish your payment report');
+    await openLink(`chaikha://report-payment?invoiceIds=${invoiceIds[0]}&amount=1400.00`);
+    expect(await screen.findByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('1400.00');
+
+    await press('Continue');
+    expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('1234.56');
   });
 
   test('leaving an edited form asks first, and only Discard drops the input', async () => {
