@@ -134,6 +134,17 @@ describe('the room', () => {
     expect(getDeliveredCount(messagesPath)).toBe(40);
   });
 
+  test('marks the office’s messages, which can be reported but not blocked', async () => {
+    const { resident } = await openRoom(1);
+    await office.sendRoomMessage({ projectId: resident.projectId, text: 'The pool is open' });
+    await screen.findByText('Office');
+
+    await press('Options for Office’s message');
+
+    expect(await screen.findByText('Report')).toBeOnTheScreen();
+    expect(screen.queryByText('Block user')).toBeNull();
+  });
+
   test('a new message does not render the existing rows again', async () => {
     const { resident } = await openRoom(5);
     // A text that renders again gets a new props object.

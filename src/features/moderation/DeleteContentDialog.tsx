@@ -17,10 +17,10 @@ interface DeleteContentDialogProps {
 
 export function DeleteContentDialog({ type, contentId, onDeleted, onDismiss }: DeleteContentDialogProps) {
   const { t } = useTranslation();
-  const { firestore } = useApi();
+  const api = useApi();
   const { showSuccess } = useToast();
   const mutation = useMutation({
-    mutationFn: () => deleteContent(firestore, `${COLLECTION_BY_TYPE[type]}/${contentId}`),
+    mutationFn: () => deleteContent(api, `${COLLECTION_BY_TYPE[type]}/${contentId}`),
     onSuccess: () => showSuccess(t(`moderation.delete.${type}.done`)),
   });
 

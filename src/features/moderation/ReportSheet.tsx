@@ -19,7 +19,7 @@ interface ReportSheetProps {
 
 export function ReportSheet({ targetType, targetId, onDismiss }: ReportSheetProps) {
   const { t } = useTranslation();
-  const { firestore } = useApi();
+  const api = useApi();
   const { userId: reporterId } = useSession();
   const { projectId } = useHome();
   const { showSuccess } = useToast();
@@ -29,8 +29,7 @@ export function ReportSheet({ targetType, targetId, onDismiss }: ReportSheetProp
 
   const path = `contentReports/${getContentReportId(targetType, targetId, reporterId)}`;
   const mutation = useMutation({
-    mutationFn: () =>
-      createDocumentOnce(firestore, path, () => ({ targetType, targetId, reporterId, projectId, reason })),
+    mutationFn: () => createDocumentOnce(api, path, { targetType, targetId, reporterId, projectId, reason }),
     onSuccess: () => showSuccess(t('moderation.report.done')),
   });
 

@@ -1,6 +1,7 @@
 import { DAY_MS, getOfficeChatId } from '@chaikha/domain';
 import { screen } from '@testing-library/react-native';
 
+import { REQUEST_TIMEOUT_MS } from '@/api';
 import {
   createEstate,
   createResidentWithHome,
@@ -9,8 +10,18 @@ import {
   setDocument,
   updateDocument,
   waitForDocuments,
+  waitUntil,
 } from '@tests/support';
-import { injectFault, launchAs, openLink, press, typeInto, waitForAbsence } from '@tests/support/phone';
+import {
+  injectFault,
+  launchAs,
+  openLink,
+  type Phone,
+  press,
+  requestedUrls,
+  typeInto,
+  waitForAbsence,
+} from '@tests/support/phone';
 
 async function openOfficeChat() {
   const resident = await createResidentWithHome();
@@ -38,6 +49,11 @@ async function waitForMessages(chatId: string, minCount: number) {
   return messages.sort((first, second) => first.createdAt.toMillis() - second.createdAt.toMillis());
 }
 
+function waitForStoredOutbox(phone: Phone, messageCount: number) {
+  const readOutbox = () => JSON.parse(JSON.parse(phone.storage.items.get('persist:client-state')!).outbox);
+  return waitUntil(() => readOutbox().length === messageCount);
+}
+
 const getTexts = (messages: any[]) => messages.map(({ text }) => text);
 
 test('messages queued offline survive a restart with their photos, and are sent in order on reconnect', async () => {
@@ -46,7 +62,7 @@ test('messages queued offline survive a restart with their photos, and are sent 
   await attachPhoto();
   await sendText('First');
   await sendText('Second');
-  await phone.waitForStoredText('Second');
+  await waitForStoredOutbox(phone, 2);
 
   await phone.launch('chaikha://office-chat');
   await screen.findByText('Sends when you’re back online');
@@ -70,7 +86,7 @@ test('a restart while sending delivers each message once, in order, to its own h
   await press(/Z-9/, 'radio');
   await press('Office chat');
   await sendText('Other home');
-  await phone.waitForStoredText('Other home');
+  await waitForStoredOutbox(phone, 3);
   liftReadFault();
   await waitForMessages(chatId, 1);
 
@@ -95,9 +111,15 @@ test.each(['drop_request', 'drop_response'] as const)('after %s, messages arrive
 
 test('a request that hangs times out, and the message is sent again', async () => {
   const { chatId } = await openOfficeChat();
+  const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
   injectFault(':commit', 'hang');
-
+  requestedUrls.length = 0;
   await sendText('Hello');
+  await waitUntil(() => requestedUrls.some((url) => url.includes(':commit')));
+
+  const [expireTimeout] = setTimeoutSpy.mock.calls.findLast(([, delayMs]) => delayMs === REQUEST_TIMEOUT_MS)!;
+  setTimeoutSpy.mockRestore();
+  expireTimeout();
 
   expect(getTexts(await waitForMessages(chatId, 1))).toEqual(['Hello']);
   await waitForAbsence('Sending…');

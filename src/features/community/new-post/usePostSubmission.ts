@@ -9,7 +9,7 @@ import { useHome, useSession } from '@/session';
 import { usePosts } from '../queries';
 
 export function usePostSubmission(draft: ContentDraft) {
-  const { firestore, mediaStore } = useApi();
+  const api = useApi();
   const { userId: authorId } = useSession();
   const { id: membershipId, projectId } = useHome();
   const [uploadedKeys, setUploadedKeys] = useState<string[]>([]);
@@ -17,10 +17,10 @@ export function usePostSubmission(draft: ContentDraft) {
   const mutation = useMutation({
     async mutationFn({ id, text, photoKeys }: ContentSubmission) {
       for (const key of photoKeys.filter((photoKey) => !uploadedKeys.includes(photoKey))) {
-        await mediaStore.upload(key, 'post', membershipId);
+        await api.mediaStore.upload(key, 'post', membershipId);
         setUploadedKeys((keys) => [...keys, key]);
       }
-      await createContent(firestore, `posts/${id}`, { authorId, projectId, text, photoKeys, commentCount: 0 });
+      await createContent(api, `posts/${id}`, { authorId, projectId, text, photoKeys, commentCount: 0 });
     },
   });
 

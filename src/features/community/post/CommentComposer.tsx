@@ -18,14 +18,14 @@ interface CommentComposerProps {
 
 export function CommentComposer({ post: { id: postId, projectId }, comments, onSent }: CommentComposerProps) {
   const { t } = useTranslation();
-  const { firestore } = useApi();
+  const api = useApi();
   const { userId: authorId } = useSession();
   const isOnline = useIsOnline();
   const draft = useContentDraft(`comment:${postId}`);
 
   const mutation = useMutation({
     mutationFn: ({ id, text }: ContentSubmission) =>
-      createContent(firestore, `comments/${id}`, { authorId, projectId, postId, text }),
+      createContent(api, `comments/${id}`, { authorId, projectId, postId, text }),
   });
 
   // The list shows the commit even when the response was lost.
