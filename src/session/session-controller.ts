@@ -40,6 +40,7 @@ export function createSessionController({ services, api, store, queryClient }: D
   /** Set while this device's own request is deleting the session. */
   let expectedSignOutReason: SignOutReason | null = null;
   let lastSeenWrittenAt = 0;
+  let deniedListenerCount = 0;
 
   function stopListeners() {
     stopSessionListener?.();
@@ -82,6 +83,18 @@ export function createSessionController({ services, api, store, queryClient }: D
       // An error does not show that the session is gone. The listener is reopened when the app returns to the foreground.
       api.connection.reportServerSilence,
     );
+  }
+
+  /**
+   * A denied listener does not show that the session is gone, so the server is asked again. The open session listener
+   * is not enough: Firestore holds a deletion back until its next consistent snapshot, which a denial can postpone.
+   */
+  function recheckSessionAfterDenial() {
+    const previousCount = deniedListenerCount;
+    const statuses = Object.values(api.listeners.statuses.get());
+    deniedListenerCount = statuses.filter(({ error }) => error?.reason === 'permission_denied').length;
+    const identity = getIdentity();
+    if (identity && deniedListenerCount > previousCount) listenToSession(identity);
   }
 
   function updateLastSeen({ deviceId }: SessionIdentity) {
@@ -150,8 +163,10 @@ export function createSessionController({ services, api, store, queryClient }: D
         handleAuthState(user, isRestored);
         isRestored = false;
       });
+      const unsubscribeFromStatuses = api.listeners.statuses.subscribe(recheckSessionAfterDenial);
       return () => {
         unsubscribe();
+        unsubscribeFromStatuses();
         stopListeners();
         cachePersister.stop();
       };
