@@ -113,9 +113,9 @@ test('a request that hangs times out, and the message is sent again', async () =
   const { chatId } = await openOfficeChat();
   const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
   injectFault(':commit', 'hang');
-  requestedUrls.length = 0;
+  const earlierRequestCount = requestedUrls.length;
   await sendText('Hello');
-  await waitUntil(() => requestedUrls.some((url) => url.includes(':commit')));
+  await waitUntil(() => requestedUrls.slice(earlierRequestCount).some((url) => url.includes(':commit')));
 
   const [expireTimeout] = setTimeoutSpy.mock.calls.findLast(([, delayMs]) => delayMs === REQUEST_TIMEOUT_MS)!;
   setTimeoutSpy.mockRestore();
