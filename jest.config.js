@@ -47,7 +47,7 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
-      testEnvironment: 'node',
+      testEnvironment: '<rootDir>/tests/support/node-environment.js',
       testMatch: [
         '<rootDir>/{domain,functions,dev}/**/*.test.ts',
         '<rootDir>/tests/{rules,functions,project}/**/*.test.ts',
