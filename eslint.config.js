@@ -7,7 +7,7 @@ const FEATURE_NAMES = readdirSync(`${__dirname}/src/features`);
 const COMPOSING_FEATURES = ['dashboard', 'settings'];
 const ALLOWED_FEATURE_IMPORTS = { chat: ['moderation'], community: ['moderation', 'chat'] };
 const SHIPPED_PATHS = ['./index.tsx', './app', './src', './domain', './functions'];
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'benchmarks/app/**'];
 
 const importZones = [
   { target: SHIPPED_PATHS, from: ['./dev', './tests', './benchmarks'] },

@@ -1,5 +1,5 @@
 import { combineSlices, configureStore, type UnknownAction } from '@reduxjs/toolkit';
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { persistReducer, persistStore } from 'redux-persist';
 
 import type { KeyValueStorage } from '@/services';
@@ -55,7 +55,6 @@ export type ClientStore = ReturnType<typeof createClientStore>['store'];
 
 export const useClientSelector = useSelector.withTypes<ClientState>();
 export const useClientDispatch = useDispatch.withTypes<ClientStore['dispatch']>();
-export const useClientStore = useStore.withTypes<ClientStore>();
 
 export function selectAttachmentKeys(state: ClientState): string[] {
   return [...Object.values(state.drafts), ...state.outbox].flatMap(({ photoKeys }) => photoKeys);

@@ -21,7 +21,7 @@ import { ports } from './emulators';
 import { createId } from './ids';
 import { waitUntil } from './wait';
 
-export { deleteField, serverTimestamp } from 'firebase/firestore/lite';
+export { serverTimestamp } from 'firebase/firestore/lite';
 
 // The SDK logs a warning for each denied request, which many tests expect.
 setLogLevel('silent');

@@ -1,7 +1,7 @@
 export * from './actions';
 export { allowConsoleMessage } from './console-guard';
 export { firestoreUsage, getDeliveredCount } from './firestore-usage';
-export { type Fault, injectFault, requestedUrls } from './network';
+export { injectFault, requestedUrls } from './network';
 export { closeApp } from './running-app';
 export { openLink, pressHardwareBack, setAppState } from './system-events';
 export { createPickedPhoto, createSecureStorage } from './test-doubles';

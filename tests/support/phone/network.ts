@@ -1,6 +1,6 @@
 import { terminateFirestoreChannels } from '../firestore-channels';
 
-export type Fault = 'drop_request' | 'drop_response' | 'hang';
+type Fault = 'drop_request' | 'drop_response' | 'hang';
 
 const { fetch: nodeFetch, XMLHttpRequest: NodeXhr, ...nodeClasses } = (globalThis as any).nodeNetwork;
 
