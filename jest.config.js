@@ -42,6 +42,8 @@ function createPhoneProject(platform, testMatch) {
 const ACCEPTANCE_TESTS = '<rootDir>/tests/acceptance/*.test.tsx';
 
 module.exports = {
+  // The tests mostly wait for the emulators, so this many workers also pay off on two cores.
+  maxWorkers: 3,
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [

@@ -1,8 +1,19 @@
 import { getReadMarkerId, type Message, messageSchema, readMarkerSchema } from '@chaikha/domain';
+import { useQuery } from '@tanstack/react-query';
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
+import { collection, getCount, getFirestore, limit, orderBy, query, where } from 'firebase/firestore/lite';
 import { useEffect } from 'react';
 
-import { type QueryResult, useApi, useLiveDocument, useLiveQuery } from '@/api';
+import {
+  type Api,
+  applyTimeout,
+  getCacheKey,
+  type ListDefinition,
+  type QueryResult,
+  useApi,
+  useLiveDocument,
+  useLiveQuery,
+} from '@/api';
 import { BADGE_QUERY_LIMIT } from '@/components';
 import { useHome, useIsScreenVisible, useSession } from '@/session';
 
@@ -23,26 +34,53 @@ function useLastReadTime(chat: Chat): number {
   return marker === undefined ? END_OF_TIME : (marker?.lastReadAt ?? 0);
 }
 
+/** The server bills a count as one read, where a listener would deliver every unread message. */
+async function countMessages(api: Api, { path, filters }: ListDefinition<Message>): Promise<number> {
+  const messages = query(
+    collection(getFirestore(api.firestore.app), path),
+    ...filters.map((filter) => where(...filter)),
+    orderBy('createdAt', 'desc'),
+    limit(BADGE_QUERY_LIMIT),
+  );
+  return (await applyTimeout(getCount(messages))).data().count;
+}
+
 /** The selected home's unread office messages, up to `BADGE_QUERY_LIMIT`. */
 export function useOfficeChatUnreadCount(): number {
+  const api = useApi();
   const chat = getOfficeChat(useHome());
   const lastReadAt = useLastReadTime(chat);
-  const { data: messages = [] } = useLiveQuery({
+  const definition: ListDefinition<Message> = {
     scopeId: chat.scopeId,
     path: `chats/${chat.id}/messages`,
-    name: 'unread',
+    name: 'newestUnread',
     filters: [
       ['hidden', '==', false],
       ['senderType', '==', 'office'],
       ['createdAt', '>', new Date(lastReadAt)],
     ],
     orderBy: ['createdAt', 'desc'],
-    limit: BADGE_QUERY_LIMIT,
+    limit: 1,
     schema: messageSchema,
     isPersisted: true,
-  });
+  };
+  const { data: messages, isLive } = useLiveQuery(definition);
   // The cached result can be that of an earlier marker.
-  return messages.filter(({ createdAt }) => createdAt > lastReadAt).length;
+  const newestUnreadId = messages?.find(({ createdAt }) => createdAt > lastReadAt)?.id;
+
+  const { data: counted, refetch } = useQuery({
+    queryKey: getCacheKey({ ...definition, name: 'unreadCount' }),
+    queryFn: async () => ({ lastReadAt, count: await countMessages(api, definition) }),
+    enabled: false,
+    // `refetch` replaces a request in flight only when the query has data.
+    initialData: { lastReadAt, count: 1 },
+  });
+  useEffect(() => {
+    if (isLive && newestUnreadId) void refetch();
+  }, [isLive, newestUnreadId, refetch]);
+
+  if (!newestUnreadId) return 0;
+  return counted.lastReadAt === lastReadAt ? counted.count : 1;
 }
 
 /** Moves the read marker of `chat` while the resident can see an unread office message in `messages`. */
