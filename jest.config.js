@@ -55,6 +55,7 @@ module.exports = {
         '<rootDir>/tests/{rules,functions,project}/**/*.test.ts',
       ],
       modulePathIgnorePatterns,
+      setupFilesAfterEnv: ['<rootDir>/tests/support/node-setup.ts'],
       transform: { '\\.tsx?$': '<rootDir>/tests/support/esbuild-transformer.js' },
     },
     createPhoneProject('ios', [

@@ -14,6 +14,7 @@ import {
   runTrigger,
   writeDocument,
 } from './handler-harness';
+import { allowConsoleMessage } from '../support/console-guard';
 
 const TODAY = getDateKey(Date.now());
 const BOOKING_DAY = addDays(TODAY, 2);
@@ -94,6 +95,7 @@ describe('createBooking', () => {
   });
 
   test.each([{ projectId: 'other' }, { slotMinutes: 0 }])('does not find a facility with %j', async (fields) => {
+    allowConsoleMessage(/is malformed/);
     const { bookSlot } = await createFacilityWithMember(fields);
 
     await expectRefusal(bookSlot(getTime('18:00')), 'not_found');
@@ -251,6 +253,7 @@ describe('onBookingWritten', () => {
   });
 
   test('a malformed office booking is dropped without an error', async () => {
+    allowConsoleMessage(/is malformed/);
     const { writeOfficeBooking, readBusyStarts } = await createFacilityWithMember();
     const { change } = await writeOfficeBooking(getTime('18:00'), getTime('19:00'), { end: '19:00' });
 

@@ -13,6 +13,7 @@ import {
   runTrigger,
   writeDocument,
 } from './handler-harness';
+import { allowConsoleMessage } from '../support/console-guard';
 
 async function createContent(collectionPath: string, author: Member, fields = {}, id = createId()) {
   const path = `${collectionPath}/${id}`;
@@ -236,6 +237,7 @@ describe('office messages', () => {
   test.each([{ senderType: 'resident' }, { isImported: true }, { text: 7 }])(
     'a message with %j notifies nobody',
     async (fields) => {
+      allowConsoleMessage(/is malformed/);
       const { chatId, writeMessage } = await createOfficeChat();
 
       await runTrigger('onMessageWritten', await writeMessage(fields));

@@ -13,6 +13,7 @@ import {
   readDocument,
   submitReport,
 } from './handler-harness';
+import { allowConsoleMessage } from '../support/console-guard';
 
 // Test vectors of maythiwat/promptparse (MIT), src/index.test.ts at 47cb7b5.
 const BANK_PAYLOAD = '004000060000010103002021900021231231212000115102TH91049C30';
@@ -104,6 +105,7 @@ describe('fingerprint', () => {
   });
 
   test('does not decode an image above the pixel limit', async () => {
+    allowConsoleMessage(/could not be decoded/);
     const oversizedImage = await sharp(screenshot).resize(2800).jpeg().toBuffer();
 
     expect(await getSlipFingerprint(oversizedImage)).toMatch(CONTENT_HASH_PATTERN);
@@ -112,12 +114,14 @@ describe('fingerprint', () => {
 
 describe('submission', () => {
   test('accepts an image that cannot be decoded', async () => {
+    allowConsoleMessage(/could not be decoded/);
     const report = await reportSlip(await createMember(), slip.subarray(0, 100));
 
     expect(await readDocument(report.path)).toMatchObject({ status: 'submitted' });
   });
 
   test('recognises the same unreadable image by its content hash', async () => {
+    allowConsoleMessage(/could not be decoded/);
     const member = await createMember();
     await reportSlip(member, slip.subarray(0, 100));
 

@@ -16,6 +16,7 @@ import {
   submitReport,
   writeDocument,
 } from './handler-harness';
+import { allowConsoleMessage } from '../support/console-guard';
 
 const EMAIL_OFF = { isAlertEnabled: true, isEmailEnabled: false };
 const EMAIL_ON = { isAlertEnabled: true, isEmailEnabled: true };
@@ -140,6 +141,7 @@ describe('delivery', () => {
   });
 
   test('an address that the server refuses permanently is not retried', async () => {
+    allowConsoleMessage(/Dropped mailJobs/);
     const job = await queueInvoiceMail(await createMember());
     sendMail.mockRejectedValue(Object.assign(new Error('No such user'), { code: 'EENVELOPE', responseCode: 550 }));
 
@@ -160,6 +162,7 @@ describe('delivery', () => {
       (member) => writeDocument(`users/${member.userId}`, { notificationPreferences: { invoice: EMAIL_OFF } }),
     ],
   ])('a job is dropped when %s', async (_, changeState) => {
+    allowConsoleMessage(/Dropped mailJobs/);
     const member = await createMember();
     const job = await queueInvoiceMail(member);
     await changeState(member, job);

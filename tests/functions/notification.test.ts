@@ -15,6 +15,7 @@ import {
   runTrigger,
   writeDocument,
 } from './handler-harness';
+import { allowConsoleMessage } from '../support/console-guard';
 
 async function publishAnnouncement({ projectId }: Home, fields = {}) {
   const id = createId();
@@ -59,6 +60,7 @@ describe.each([
     ['an imported record', { isImported: true }],
     ['a malformed record', { unitId: 7, projectId: 7 }],
   ])('skips %s', async (_, fields) => {
+    allowConsoleMessage(/is malformed/);
     const record = await createRecord(await createMember(), fields);
 
     await runTrigger(trigger, record.change);

@@ -11,6 +11,10 @@ import {
   submitReport,
   writeDocument,
 } from './handler-harness';
+import { allowConsoleMessage } from '../support/console-guard';
+
+// The job covers the whole project, so it also logs the malformed invoices of other tests in this file.
+beforeEach(() => allowConsoleMessage(/is malformed/));
 
 const DUE_DATE = '2027-01-15';
 const NEXT_MIDNIGHT = '2027-01-16T00:00:00+07:00';

@@ -14,6 +14,7 @@ import {
   submitReport,
   writeDocument,
 } from './handler-harness';
+import { allowConsoleMessage } from '../support/console-guard';
 
 async function createMemberWithInvoice(invoiceFields = {}) {
   const member = await createMember();
@@ -83,6 +84,7 @@ describe('refusals', () => {
     [{ unitId: 'another-unit' }, 'invoice_not_found'],
     [{ total: 'malformed' }, 'invoice_not_found'],
   ])('an invoice with %j is %s', async (invoiceFields, reason) => {
+    allowConsoleMessage(/is malformed/);
     const { member, invoiceIds } = await createMemberWithInvoice(invoiceFields);
 
     await expectRefusal(submitReport(member, { invoiceIds }), reason);

@@ -12,6 +12,7 @@ import {
   submitReport,
   writeDocument,
 } from './handler-harness';
+import { allowConsoleMessage } from '../support/console-guard';
 
 const APPROVAL = { status: 'approved', receiptId: 'receipt' };
 const REJECTION = { status: 'rejected', rejectReason: 'The slip is not readable.' };
@@ -171,6 +172,7 @@ test('an imported report with allocations changes no invoice and notifies nobody
 test.each([{ approvedAmount: '500' }, { invoiceIds: ['a/b'] }])(
   'a decision with %j is dropped without an error',
   async (malformedFields) => {
+    allowConsoleMessage(/is malformed/);
     const { invoice, report } = await createPendingInvoice();
 
     await decideReport(report, { ...APPROVAL, ...malformedFields });

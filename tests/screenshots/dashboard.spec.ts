@@ -1,5 +1,7 @@
+import { getProjectMemberId } from '@chaikha/domain';
+
 import { DEMO_RESIDENTS } from '../../dev/seed/accounts';
-import { createResidentWithHome, office } from '../support';
+import { createResidentWithHome, deleteDocument, office } from '../support';
 import { captureScreens, captureStates, signIn } from '../support/browser';
 
 captureScreens('Home', async ({ page, t, capture }) => {
@@ -30,4 +32,15 @@ captureStates('first load', async ({ page, tap, capture }) => {
   await tap('dashboard.shortcuts.vehicles');
   await page.getByTestId('skeleton').last().waitFor();
   await capture('list-loading', { isLoading: true });
+});
+
+captureStates('a list that fails to load', async ({ page, t, tap, capture }) => {
+  const resident = await createResidentWithHome();
+  await deleteDocument(`projectMembers/${getProjectMemberId(resident.userId, resident.projectId)}`);
+  await signIn(page, resident.email);
+  await page.getByRole('button', { name: t('common.retry') }).waitFor();
+  await capture('home-error');
+
+  await tap('dashboard.shortcuts.news');
+  await capture('list-error');
 });

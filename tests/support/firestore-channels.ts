@@ -1,6 +1,6 @@
 /**
- * Ends the Firestore sessions that `requestedUrls` belong to. The emulator keeps the listeners of an app that was closed
- * abruptly, and queues a message for each on every commit until it stalls.
+ * Ends the Firestore sessions that `requestedUrls` belong to. The emulator queues messages for an abandoned
+ * session until it stalls.
  */
 export async function terminateFirestoreChannels(requestedUrls: string[], sendRequest = fetch) {
   const terminationUrls = requestedUrls.flatMap((url) => {

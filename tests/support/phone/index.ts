@@ -1,5 +1,5 @@
 export * from './actions';
-export { allowConsoleMessage } from './console-guard';
+export { allowConsoleMessage } from '../console-guard';
 export { firestoreUsage, getDeliveredCount } from './firestore-usage';
 export { injectFault, requestedUrls } from './network';
 export { closeApp } from './running-app';

@@ -1,11 +1,12 @@
 import { terminateFirestoreChannels } from '../firestore-channels';
+import { waitUntil } from '../wait';
 
 type Fault = 'drop_request' | 'drop_response' | 'hang';
 
 const { fetch: nodeFetch, XMLHttpRequest: NodeXhr, ...nodeClasses } = (globalThis as any).nodeNetwork;
 
 let faults: { urlPart: string; fault: Fault; remainingCount: number }[] = [];
-const openRequests = new Set<{ abort(): void }>();
+const openRequests = new Set<{ abort(): void; isListenRequest: boolean }>();
 
 /** The URL of every request since the test began. */
 export const requestedUrls: string[] = [];
@@ -37,6 +38,7 @@ async function fetchWithFaults(url: string, options?: RequestInit) {
 class XhrWithFaults extends NodeXhr {
   open(method: string, url: string, ...options: unknown[]) {
     this.fault = takeFault(url);
+    this.isListenRequest = method === 'POST' && url.includes('/Listen/channel');
     super.open(method, url, ...options);
   }
 
@@ -63,6 +65,16 @@ export function installNetwork() {
   })) {
     Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
   }
+}
+
+/** Resolves once Firestore has sent its queued requests to add or remove listeners. */
+export async function waitForListenRequests() {
+  // The SDK starts the next request from a timer, so one idle reading does not show that its queue is empty.
+  let idleCount = 0;
+  await waitUntil(() => {
+    idleCount = [...openRequests].some(({ isListenRequest }) => isListenRequest) ? 0 : idleCount + 1;
+    return idleCount >= 2;
+  });
 }
 
 export async function resetNetwork() {

@@ -1,5 +1,7 @@
 import { deleteApp, type FirebaseApp } from 'firebase/app';
 
+import { waitForListenRequests } from './network';
+
 let runningApp: { firebaseApp: FirebaseApp; unmount(): void } | undefined;
 
 export function registerRunningApp(app: NonNullable<typeof runningApp>) {
@@ -12,5 +14,7 @@ export async function closeApp() {
   runningApp = undefined;
   if (!app) return;
   app.unmount();
+  // The emulator evaluates a listener on every commit until it is removed, even after its session has ended.
+  await waitForListenRequests();
   await deleteApp(app.firebaseApp);
 }

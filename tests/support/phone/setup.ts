@@ -4,7 +4,7 @@ import { configure } from '@testing-library/react-native';
 import { setLogLevel } from 'firebase/firestore';
 import { setUpTests } from 'react-native-reanimated';
 
-import { assertConsoleIsClean, installConsoleGuard } from './console-guard';
+import { assertConsoleIsClean, installConsoleGuard } from '../console-guard';
 import { installNetwork, resetNetwork } from './network';
 import { closeApp } from './running-app';
 import { clearTimers, trackTimers } from './timers';

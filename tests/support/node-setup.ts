@@ -1,0 +1,5 @@
+import { assertConsoleIsClean, installConsoleGuard } from './console-guard';
+
+installConsoleGuard();
+
+afterEach(assertConsoleIsClean);
