@@ -13,7 +13,7 @@ export function formatClockTime(time) {
 }
 
 /** Formats a `YYYY-MM-DD` date. */
-export function formatDate(dateKey) {
+export function formatDateKey(dateKey) {
   return new Date(dateKey).toLocaleDateString('en-GB', { timeZone: 'UTC', dateStyle: 'medium' });
 }
 

@@ -1,6 +1,6 @@
 import { runAction } from '../api.js';
 import { createCard, createRow } from '../components.js';
-import { formatBaht, formatDate, formatPeriod, getDateKey } from '../format.js';
+import { formatBaht, formatDateKey, formatPeriod, getDateKey } from '../format.js';
 import { createAmountField, createFormButton, createUnitField } from '../forms.js';
 
 const DEFAULT_ITEMS = [
@@ -88,7 +88,7 @@ function createInvoiceRow(invoice) {
   return createRow({
     title: `${invoice.unitLabel} · ${formatBaht(invoice.total)}`,
     status: invoice.status,
-    caption: `${formatPeriod(invoice.period)} · due ${formatDate(invoice.dueDate)}${paidText}`,
+    caption: `${formatPeriod(invoice.period)} · due ${formatDateKey(invoice.dueDate)}${paidText}`,
     actions: isOpen ? createInvoiceActions(invoice) : [],
   });
 }

@@ -24,21 +24,21 @@ function DayCell({ dateKey, isToday, isSelected, width, onPress }: DayCellProps)
   const { t } = useTranslation();
   const locale = useLocale();
   const styles = useStyles();
-  const formatDate = (template: string) => formatBangkokTime(getBangkokTime(dateKey), locale, template);
+  const formatDayWith = (template: string) => formatBangkokTime(getBangkokTime(dateKey), locale, template);
 
   return (
     <Touchable
       role="radio"
-      aria-label={`${isToday ? t('common.today') : formatDate('dddd')} ${formatDate('D MMMM')}`}
+      aria-label={`${isToday ? t('common.today') : formatDayWith('dddd')} ${formatDayWith('D MMMM')}`}
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.cell, { width }, isSelected && styles.selectedCell]}
     >
       <AppText variant="caption" color={isSelected ? 'onPrimary' : 'muted'} numberOfLines={1}>
-        {isToday ? t('common.today') : formatDate(getWeekdayTemplate(locale))}
+        {isToday ? t('common.today') : formatDayWith(getWeekdayTemplate(locale))}
       </AppText>
       <AppText variant="section" color={isSelected ? 'onPrimary' : 'text'}>
-        {formatDate('D')}
+        {formatDayWith('D')}
       </AppText>
     </Touchable>
   );
