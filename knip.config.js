@@ -3,7 +3,7 @@ module.exports = {
   ignoreBinaries: ['firebase'],
   workspaces: {
     '.': {
-      entry: ['app/**/*.tsx', 'benchmarks/app/*.{ts,tsx,js}', 'benchmarks/measures/*.js'],
+      entry: ['app/**/*.tsx', 'benchmarks/run.ts', 'benchmarks/app/*.{ts,tsx,js}', 'benchmarks/measures/*.js'],
       // Listed so that npm installs them at the root, where expo-font and the dev functions bundle resolve them.
       ignoreDependencies: ['expo-asset', 'nodemailer'],
     },
