@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { initializeApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
+import { initializeFirestore } from 'firebase/firestore';
 import { Platform } from 'react-native';
 
 import type { Backend, PushGateway, Services, SystemAlerts } from '@/services';
@@ -41,6 +42,8 @@ export function createPhone({ createPushGateway }: PhoneOptions = {}) {
     async launch(launchUrl = 'chaikha:///') {
       await closeApp();
       const firebaseApp = initializeApp(DEMO_FIREBASE_OPTIONS, appName);
+      // xhr2 cannot stream a response. The SDK's detection of that needs an exact clock, which setPhoneClock takes away.
+      initializeFirestore(firebaseApp, { experimentalForceLongPolling: true });
       const backend = createBackend(firebaseApp, getReactNativePersistence(createAuthStorage(doubles.secureStorage)));
       const pushGateway = createPushGateway?.(backend, doubles.pushGateway) ?? doubles.pushGateway;
       services = { ...doubles, pushGateway, backend: connectToEmulators(backend, LOOPBACK_HOST, ports) };

@@ -32,7 +32,7 @@ const REAL_TIMER_APIS = [
   'clearTimeout',
 ] as const;
 
-/** Sets the phone's clock to `time` until the test ends. It keeps running: Firestore's transport stalls on a stopped one. */
+/** Sets the phone's clock to `time` until the test ends. It keeps running from there. */
 export function setPhoneClock(time: number) {
   jest.useFakeTimers({ now: time, advanceTimers: true, doNotFake: [...REAL_TIMER_APIS] });
 }
