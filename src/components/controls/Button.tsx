@@ -89,10 +89,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radius.full,
   },
-  compact: { minHeight: size.touchTarget, paddingHorizontal: spacing.md },
+  compact: { minHeight: size.touchTarget },
   label: { flexShrink: 1 },
 });

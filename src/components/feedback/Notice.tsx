@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useErrorMessage } from '@/i18n';
 import { radius, spacing, type Tone, TONES, useColors } from '@/theme';
@@ -15,6 +15,9 @@ const ICON_BY_TONE: Record<Tone, IconName> = {
   error: 'alert-circle',
 };
 
+/** On a narrower screen, or with larger text, the action goes under the message. */
+const MIN_INLINE_ACTION_WIDTH = 360;
+
 interface NoticeProps {
   tone: Tone;
   title?: string;
@@ -25,6 +28,8 @@ interface NoticeProps {
 export function Notice({ tone, title, message, action }: NoticeProps) {
   const { foreground, background } = TONES[tone];
   const backgroundColor = useColors()[background];
+  const { width, fontScale } = useWindowDimensions();
+  const isActionInline = width / fontScale >= MIN_INLINE_ACTION_WIDTH;
   return (
     <View role={tone === 'error' ? 'alert' : 'status'} aria-live="polite" style={[styles.notice, { backgroundColor }]}>
       <Icon name={ICON_BY_TONE[tone]} color={foreground} />
@@ -39,8 +44,11 @@ export function Notice({ tone, title, message, action }: NoticeProps) {
             {message}
           </AppText>
         ) : null}
+        {action && !isActionInline && (
+          <Button variant="text" {...action} style={[styles.action, styles.stackedAction]} />
+        )}
       </View>
-      {action && <Button variant="text" {...action} style={styles.action} />}
+      {action && isActionInline && <Button variant="text" {...action} style={[styles.action, styles.inlineAction]} />}
     </View>
   );
 }
@@ -61,5 +69,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   text: { flex: 1 },
-  action: { maxWidth: '45%', marginVertical: -spacing.sm, marginHorizontal: -spacing.md },
+  action: { marginBottom: -spacing.sm, marginHorizontal: -spacing.md },
+  inlineAction: { maxWidth: '45%', marginTop: -spacing.sm },
+  stackedAction: { alignSelf: 'flex-start' },
 });

@@ -26,5 +26,5 @@ export function LabeledValue({ label, value, isStrong = false }: { label: string
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: 14 },
   label: { flex: 1 },
-  value: { maxWidth: '62%' },
+  value: { maxWidth: '70%' },
 });

@@ -35,7 +35,7 @@ export const bills = defineMessages({
     invoices: {
       tab: 'Invoices',
       emptyTitle: 'No invoices yet',
-      emptyMessage: 'We’ll tell you when the office issues one for {{unit}}.',
+      emptyMessage: 'We’ll tell you when an invoice for {{unit}} arrives from the office.',
       due: 'Due {{date}}',
       partPaid: '{{amount}} paid',
       status: { unpaid: 'Unpaid', pending: 'Pending', paid: 'Paid', overdue: 'Overdue' },

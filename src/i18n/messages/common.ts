@@ -64,7 +64,7 @@ export const common = defineMessages({
     today: 'วันนี้',
     yesterday: 'เมื่อวาน',
     tomorrow: 'พรุ่งนี้',
-    dayAndTime: '{{day}} {{time}} น.',
+    dayAndTime: '{{day}} {{time}}\u00a0น.',
     bangkokTime: 'แสดงเป็นเวลาประเทศไทย (UTC+7)',
     characterCount: '{{length}} / {{limit}}',
     textTooLong: 'ข้อความเกินมา {{excess}} ตัวอักษร (สูงสุด {{limit}}) กรุณาย่อให้สั้นลง',
