@@ -13,7 +13,7 @@ module.exports = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  icon: `${__dirname}/assets/icon.png`,
+  icon: './assets/icon.png',
   locales,
   ios: {
     bundleIdentifier: 'app.chaikha.resident',
@@ -28,8 +28,8 @@ module.exports = {
     // The cache holds bills and pickup tokens, which must not be restored to another phone.
     allowBackup: false,
     adaptiveIcon: {
-      foregroundImage: `${__dirname}/assets/adaptive-icon.png`,
-      monochromeImage: `${__dirname}/assets/monochrome-icon.png`,
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: '#FFFFFF',
     },
     // Added by libraries for features that the app does not use. DETECT_SCREEN_CAPTURE must stay: without it,
@@ -48,7 +48,7 @@ module.exports = {
   },
   plugins: [
     ['expo-router', { sitemap: false }],
-    ['expo-splash-screen', { image: `${__dirname}/assets/splash-icon.png`, imageWidth: 160, backgroundColor: NAVY }],
+    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: NAVY }],
     ['expo-localization', { supportedLocales: ['th', 'en'] }],
     [
       'expo-image-picker',
@@ -68,7 +68,7 @@ module.exports = {
     ],
     ['expo-local-authentication', { faceIDPermission: englishTexts.NSFaceIDUsageDescription }],
     ['expo-secure-store', { faceIDPermission: englishTexts.NSFaceIDUsageDescription }],
-    ['expo-notifications', { icon: `${__dirname}/assets/notification-icon.png`, color: '#0065F4' }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#0065F4' }],
     '@react-native-community/datetimepicker',
   ],
   experiments: { typedRoutes: true, reactCompiler: true },

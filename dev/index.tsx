@@ -5,8 +5,8 @@ import { use } from 'react';
 
 import { Root } from '@/shell/Root';
 
-import { DemoSignInButton } from './app/DemoSignInButton';
-import { createDevelopmentServices } from './app/services';
+import { DemoSignInButton } from './client/DemoSignInButton';
+import { createDevelopmentServices } from './client/services';
 
 const pendingServices = createDevelopmentServices();
 

@@ -7,7 +7,7 @@ import type { Connectivity, LocalFile, Services } from '@/services';
 import { createBackend } from '@/services/backend';
 import { createInboxPushGateway } from '@/services/inbox-push-gateway';
 
-import { createMemoryFileStore } from '../app/memory-file-store';
+import { createMemoryFileStore } from '../client/memory-file-store';
 import { createBannerAlerts } from './banner-alerts';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { photoPicker } from './photo-picker';

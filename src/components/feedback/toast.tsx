@@ -30,7 +30,7 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost() {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.sm} />;
+  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.xs} />;
 }
 
 /** Confirms an action, or reports a failure that has no form to show it in. */
@@ -52,7 +52,8 @@ export function useToast() {
 
 const useStyles = createStyles((colors) => ({
   card: {
-    maxWidth: '92%',
+    width: '94%',
+    minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
@@ -60,7 +61,7 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: spacing.md,
     borderWidth: 1,
     borderColor: colors.hairline,
-    borderRadius: radius.sheet,
+    borderRadius: radius.card,
     backgroundColor: colors.card,
     boxShadow: shadows.tabBar,
   },

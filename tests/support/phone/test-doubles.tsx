@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { DateTimePickerProps, PickedPhoto, Services } from '@/services';
 
-import { createMemoryFileStore } from '../../../dev/app/memory-file-store';
+import { createMemoryFileStore } from '../../../dev/client/memory-file-store';
 import { createSlipJpeg } from '../images';
 import { createPushDoubles } from './push-doubles';
 

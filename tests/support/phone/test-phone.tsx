@@ -9,8 +9,8 @@ import { createAuthStorage } from '@/services/auth-storage';
 import { createBackend } from '@/services/backend';
 import { Root } from '@/shell/Root';
 
-import { signInWithoutCode } from '../../../dev/app/demo-sign-in';
-import { connectToEmulators, DEMO_FIREBASE_OPTIONS } from '../../../dev/app/emulators';
+import { signInWithoutCode } from '../../../dev/client/demo-sign-in';
+import { connectToEmulators, DEMO_FIREBASE_OPTIONS } from '../../../dev/client/emulators';
 import { LOOPBACK_HOST } from '../../../dev/environment';
 import { ports } from '../emulators';
 import { createId } from '../ids';
