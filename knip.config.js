@@ -9,7 +9,6 @@ module.exports = {
     },
     dev: { entry: ['scripts/*.ts', 'office/page/main.js'] },
     'dev/functions': { entry: ['index.ts'] },
-    // The bundle inlines domain/, which imports dayjs.
-    functions: { entry: ['src/index.ts', 'build.ts'], ignoreDependencies: ['dayjs'] },
+    functions: { entry: ['src/index.ts', 'build.ts'] },
   },
 };
