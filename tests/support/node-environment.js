@@ -1,10 +1,10 @@
 const { TestEnvironment } = require('jest-environment-node');
 
-const { createSingleUseFetch } = require('./single-use-fetch');
+const { deferredFetch } = require('./deferred-fetch');
 
 module.exports = class NodeEnvironment extends TestEnvironment {
   constructor(...args) {
     super(...args);
-    this.global.fetch = createSingleUseFetch(fetch);
+    this.global.fetch = deferredFetch;
   }
 };

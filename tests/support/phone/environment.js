@@ -2,7 +2,7 @@ const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-nat
 const { Agent } = require('node:http');
 const XMLHttpRequest = require('xhr2');
 
-const { createSingleUseFetch } = require('../single-use-fetch');
+const { deferredFetch } = require('../deferred-fetch');
 
 // The Firestore emulator closes a connection after each response. Reusing it fails, and the SDK then backs off for 5 to 15 s.
 XMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
@@ -12,7 +12,7 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
   constructor(...args) {
     super(...args);
     this.global.nodeNetwork = {
-      fetch: createSingleUseFetch(fetch),
+      fetch: deferredFetch,
       Headers,
       Request,
       Response,
