@@ -9,6 +9,7 @@ module.exports = {
     },
     dev: { entry: ['scripts/*.ts', 'office/page/main.js'] },
     'dev/functions': { entry: ['index.ts'] },
-    functions: { entry: ['src/index.ts', 'build.ts'] },
+    // The bundle inlines domain/, which imports dayjs.
+    functions: { entry: ['src/index.ts', 'build.ts'], ignoreDependencies: ['dayjs'] },
   },
 };

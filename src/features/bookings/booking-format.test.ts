@@ -16,7 +16,7 @@ test.each([
 
 test.each([
   ['en', 'Thu 29 Feb, 22:00–23:00'],
-  ['th', 'พฤ. 29 ก.พ. 22:00–23:00 น.'],
+  ['th', 'พฤ. 29 ก.พ. 22:00–23:00\u00a0น.'],
 ] as const)('formats an interval with its Bangkok day in %s', (locale, expectedText) => {
   const end = getBangkokTime('2024-02-29', '23:00');
 
