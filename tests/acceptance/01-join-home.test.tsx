@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createEmail, createEstate, getDocument, office, waitForSignInCode } from '../support';
-import { createPhone, press, typeInto } from '../support/phone';
+import { createPhone, pressControl, typeInto } from '../support/phone';
 
 test('a new resident signs in, enters a valid code and sees that unit on Home', async () => {
   const { unitId } = await createEstate({ name: 'Suan Rim Nam', unitLabel: 'A-1203' });
@@ -9,14 +9,14 @@ test('a new resident signs in, enters a valid code and sees that unit on Home', 
   const email = createEmail();
   await createPhone().launch();
 
-  await press('Sign in');
+  await pressControl('Sign in');
   await typeInto('E-mail address', email);
-  await press('Send code');
+  await pressControl('Send code');
   await typeInto('Sign-in code', await waitForSignInCode(email));
   await typeInto('Display name', 'Mali S.');
-  await press('Continue');
+  await pressControl('Continue');
   await typeInto('Invitation code', code);
-  await press('Join home');
+  await pressControl('Join home');
 
   expect(await screen.findByRole('button', { name: 'Switch home: Suan Rim Nam · A-1203' })).toBeOnTheScreen();
   expect((await getDocument(`inviteCodes/${code}`)).usedBy).toEqual(expect.any(String));

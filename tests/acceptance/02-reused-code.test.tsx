@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createEstate, createId, listDocuments, office, signInResident } from '../support';
-import { createPhone, press, typeInto } from '../support/phone';
+import { createPhone, pressControl, typeInto } from '../support/phone';
 
 test('a used code shows "Code already used" and creates no membership', async () => {
   const { code } = await office.issueInviteCode(await createEstate());
@@ -12,7 +12,7 @@ test('a used code shows "Code already used" and creates no membership', async ()
   await phone.signIn(secondResident);
 
   await typeInto('Invitation code', code);
-  await press('Join home');
+  await pressControl('Join home');
 
   expect(await screen.findByText('Code already used')).toBeOnTheScreen();
   expect(await listDocuments('memberships', { userId: secondResident.userId })).toEqual([]);

@@ -1,30 +1,30 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createResidentWithHome, getDocument, listDocuments, office } from '../support';
-import { launchAs, press } from '../support/phone';
+import { launchAs, pressControl } from '../support/phone';
 
 test('a reported payment is pending until the office approves it, then its notification leads to the receipt', async () => {
   const resident = await createResidentWithHome();
   const invoice = await office.issueInvoice({ unitId: resident.unitId, total: 1500 });
   const phone = await launchAs(resident);
 
-  await press('Bills', 'tab');
-  await press('Report payment');
-  await press(/Attach slip/);
-  await press('Choose from gallery');
+  await pressControl('Bills', 'tab');
+  await pressControl('Report payment');
+  await pressControl(/Attach slip/);
+  await pressControl('Choose from gallery');
   await screen.findByText('Slip attached');
-  await press('Submit ฿1,500.00');
+  await pressControl('Submit ฿1,500.00');
 
   expect(await screen.findByText('Submitted')).toBeOnTheScreen();
   expect(await getDocument(`invoices/${invoice.id}`)).toMatchObject({ status: 'pending' });
 
   const [report] = await listDocuments('paymentReports', { unitId: resident.unitId });
   await office.approvePaymentReport({ reportId: report.id });
-  await press('Back');
-  await press(/^Inbox/);
-  await press(/^Unread, Payment approved, Your transfer of ฿1,500.00/);
-  await press(/View receipt/);
-  await press('View PDF');
+  await pressControl('Back');
+  await pressControl(/^Inbox/);
+  await pressControl(/^Unread, Payment approved, Your transfer of ฿1,500.00/);
+  await pressControl(/View receipt/);
+  await pressControl('View PDF');
 
   await waitFor(() => expect(phone.fileExporter.viewPdf).toHaveBeenCalled());
   const pdf = await phone.cacheFiles.read(phone.fileExporter.viewPdf.mock.calls[0][0].name);

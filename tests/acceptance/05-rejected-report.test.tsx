@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createResidentWithHome, office, reportPayment } from '../support';
-import { launchAs, press } from '../support/phone';
+import { launchAs, pressControl } from '../support/phone';
 
 test('a rejected report shows the reason, leaves the invoice unpaid and offers Resubmit', async () => {
   const resident = await createResidentWithHome();
@@ -10,10 +10,10 @@ test('a rejected report shows the reason, leaves the invoice unpaid and offers R
   await office.rejectPaymentReport({ reportId, rejectReason: 'The slip is too blurred to read.' });
   await launchAs(resident);
 
-  await press('Bills', 'tab');
+  await pressControl('Bills', 'tab');
   expect(await screen.findByText('Unpaid')).toBeOnTheScreen();
-  await press(/1 needs your attention/);
-  await press(/Rejected/);
+  await pressControl(/1 needs your attention/);
+  await pressControl(/Rejected/);
 
   expect(await screen.findByText('The slip is too blurred to read.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Resubmit' })).toBeEnabled();

@@ -4,7 +4,7 @@ import QRCode from 'react-native-qrcode-svg';
 import { createPollingPushGateway } from '../../dev/push/polling-push-gateway';
 import { createResidentWithHome, office, PHOTO_BASE64, waitUntil } from '../support';
 import { waitForPushToken } from '../support/notifications';
-import { createPhone, launchAs, press } from '../support/phone';
+import { createPhone, launchAs, pressControl } from '../support/phone';
 
 test('a package arrives as a push that opens its photo and QR, and moves to Collected once scanned', async () => {
   const resident = await createResidentWithHome();
@@ -26,16 +26,16 @@ test('a package arrives as a push that opens its photo and QR, and moves to Coll
   expect(await screen.findByRole('heading', { name: 'Kerry Express' })).toBeOnTheScreen();
   expect(await screen.findByTestId('media-image')).toBeOnTheScreen();
 
-  await press('Show QR');
+  await pressControl('Show QR');
   await screen.findByRole('img', { name: 'Pickup QR code' });
   expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(pickupToken);
 
   await office.collectPackage({ pickupToken });
   await screen.findByText('Package collected');
-  await press('Done');
-  await press('Back');
-  await press(/^Packages/, 'tab');
+  await pressControl('Done');
+  await pressControl('Back');
+  await pressControl(/^Packages/, 'tab');
   expect(await screen.findByText('No packages waiting')).toBeOnTheScreen();
-  await press('Collected', 'tab');
+  await pressControl('Collected', 'tab');
   expect(await screen.findByText('Kerry Express')).toBeOnTheScreen();
 });

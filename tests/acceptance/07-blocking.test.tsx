@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createResidentWithHome, waitForDocument } from '../support';
 import { createComments, createMessages, createPosts } from '../support/community';
-import { launchAs, press, waitForAbsence } from '../support/phone';
+import { launchAs, pressControl, waitForAbsence } from '../support/phone';
 
 test('blocking a neighbour hides their posts, comments and messages for the blocker only', async () => {
   const blocker = await createResidentWithHome({ displayName: 'Anan' });
@@ -18,27 +18,27 @@ test('blocking a neighbour hides their posts, comments and messages for the bloc
   await createMessages(roomId, bystander, [{ text: 'Message by Chai' }]);
   await launchAs(blocker);
 
-  await press('Community', 'tab');
-  await press('Options for Boon’s post');
-  await press('Block user');
-  await press('Block');
+  await pressControl('Community', 'tab');
+  await pressControl('Options for Boon’s post');
+  await pressControl('Block user');
+  await pressControl('Block');
 
   await waitForAbsence('Post by Boon');
-  await press('2 comments');
+  await pressControl('2 comments');
   await screen.findByText('Comment by Chai');
   expect(screen.queryByText('Comment by Boon')).toBeNull();
-  await press('Back');
-  await press('Chat Room', 'tab');
+  await pressControl('Back');
+  await pressControl('Chat Room', 'tab');
   await screen.findByText('Message by Chai');
   expect(screen.queryByText('Message by Boon')).toBeNull();
 
   await waitForDocument(`blocks/${getBlockId(blocker.userId, blocked.userId)}`);
   await launchAs(bystander);
-  await press('Community', 'tab');
+  await pressControl('Community', 'tab');
   expect(await screen.findByText('Post by Boon')).toBeOnTheScreen();
-  await press('2 comments');
+  await pressControl('2 comments');
   expect(await screen.findByText('Comment by Boon')).toBeOnTheScreen();
-  await press('Back');
-  await press('Chat Room', 'tab');
+  await pressControl('Back');
+  await pressControl('Chat Room', 'tab');
   expect(await screen.findByText('Message by Boon')).toBeOnTheScreen();
 });

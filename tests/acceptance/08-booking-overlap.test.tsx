@@ -2,7 +2,7 @@ import { addDays, formatBangkokTime, getBangkokTime, getDateKey } from '@chaikha
 import { screen } from '@testing-library/react-native';
 
 import { createId, createResidentWithHome, listDocuments, office } from '../support';
-import { launchAs, press } from '../support/phone';
+import { launchAs, pressControl } from '../support/phone';
 
 test('with 18:00 to 19:00 approved, another unit cannot book 18:30 but can book 19:00', async () => {
   const resident = await createResidentWithHome();
@@ -19,17 +19,17 @@ test('with 18:00 to 19:00 approved, another unit cannot book 18:30 but can book 
   });
   await launchAs(resident);
 
-  await press('Book');
-  await press(/Tennis court/);
-  await press(formatBangkokTime(getBangkokTime(dateKey), 'en', 'dddd D MMMM'), 'radio');
+  await pressControl('Book');
+  await pressControl(/Tennis court/);
+  await pressControl(formatBangkokTime(getBangkokTime(dateKey), 'en', 'dddd D MMMM'), 'radio');
 
   expect(await screen.findByRole('radio', { name: '18:30, taken' })).toBeDisabled();
   await expect(
     resident.createBooking({ bookingId: createId(), facilityId: facility.id, unitId, start: getTime('18:30') }),
   ).rejects.toMatchObject({ details: { reason: 'booking_overlap' } });
 
-  await press('19:00', 'radio');
-  await press('Request booking');
+  await pressControl('19:00', 'radio');
+  await pressControl('Request booking');
 
   expect(await screen.findByText('19:00–19:30')).toBeOnTheScreen();
   expect(await listDocuments('bookings', { unitId })).toMatchObject([{ status: 'pending' }]);

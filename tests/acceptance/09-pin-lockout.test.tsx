@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { createResidentWithHome, listDocuments } from '../support';
-import { launchAs, press } from '../support/phone';
+import { launchAs, pressControl } from '../support/phone';
 import { enterPin } from '../support/phone/lock';
 
 test('five wrong PINs sign the app out and show the sign-in screen', async () => {
   const resident = await createResidentWithHome();
   const phone = await launchAs(resident);
-  await press('Settings', 'tab');
-  await press(/App lock/);
-  await press(/Unlock with 6 digits/, 'radio');
+  await pressControl('Settings', 'tab');
+  await pressControl(/App lock/);
+  await pressControl(/Unlock with 6 digits/, 'radio');
   await enterPin('482913');
   await enterPin('482913');
   await screen.findByText('App lock is on');

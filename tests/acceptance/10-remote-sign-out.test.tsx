@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createResidentWithHome } from '../support';
-import { createPhone, launchAs, press } from '../support/phone';
+import { createPhone, launchAs, pressControl } from '../support/phone';
 
 test('a device signed out from another returns to sign-in with its cache erased, and the other stays signed in', async () => {
   const resident = await createResidentWithHome();
@@ -11,10 +11,10 @@ test('a device signed out from another returns to sign-in with its cache erased,
   await secondPhone.waitForStoredText(resident.membershipId);
   const firstPhone = await launchAs(resident);
 
-  await press('Settings', 'tab');
-  await press(/Devices/);
-  await press('Sign out Galaxy A55');
-  await press('Sign out');
+  await pressControl('Settings', 'tab');
+  await pressControl(/Devices/);
+  await pressControl('Sign out Galaxy A55');
+  await pressControl('Sign out');
   await screen.findByText('Galaxy A55 has been signed out');
   await secondPhone.launch();
 

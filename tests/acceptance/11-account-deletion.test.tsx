@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createId, createResidentWithHome, serverTimestamp } from '../support';
-import { launchAs, press } from '../support/phone';
+import { launchAs, pressControl } from '../support/phone';
 
 test('deleting the account shows Welcome, and a neighbour sees its post as from "Former resident"', async () => {
   const author = await createResidentWithHome({ displayName: 'Niran P.' });
@@ -18,18 +18,18 @@ test('deleting the account shows Welcome, and a neighbour sees its post as from 
   });
   await launchAs(author);
 
-  await press('Settings', 'tab');
-  await press('Delete account');
+  await pressControl('Settings', 'tab');
+  await pressControl('Delete account');
   await screen.findByText('What stays');
-  await press('Delete account');
-  await press('Delete');
+  await pressControl('Delete account');
+  await pressControl('Delete');
 
   expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 
   await launchAs(neighbour);
-  await press('Community', 'tab');
-  await press('Feed', 'tab');
+  await pressControl('Community', 'tab');
+  await pressControl('Feed', 'tab');
   expect(await screen.findByText('Former resident')).toBeOnTheScreen();
   expect(screen.getByText('Moving boxes to give away')).toBeOnTheScreen();
   expect(screen.queryByText('Niran P.')).toBeNull();

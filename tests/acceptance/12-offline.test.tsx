@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createResidentWithHome, office } from '../support';
-import { launchAs, press } from '../support/phone';
+import { launchAs, pressControl } from '../support/phone';
 
 test('offline, Bills shows the banner and the cached invoices, with Report payment disabled', async () => {
   const resident = await createResidentWithHome();
@@ -13,12 +13,12 @@ test('offline, Bills shows the banner and the cached invoices, with Report payme
     status: 'paid',
   });
   const phone = await launchAs(resident);
-  await press('Bills', 'tab');
+  await pressControl('Bills', 'tab');
   await phone.waitForStoredText('"total":1742.5');
 
   phone.setOnline(false);
   await phone.launch();
-  await press('Bills', 'tab');
+  await pressControl('Bills', 'tab');
 
   expect(await screen.findByText('฿1,742.50')).toBeOnTheScreen();
   expect(screen.getByText('Offline')).toBeOnTheScreen();

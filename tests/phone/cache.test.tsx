@@ -8,7 +8,7 @@ import {
   createPhone,
   injectFault,
   launchAs,
-  press,
+  pressControl,
   setPhoneClock,
 } from '../support/phone';
 
@@ -98,7 +98,7 @@ test('with full storage the app still shows live data', async () => {
   phone.storage.setItem = () => Promise.reject(new Error('database or disk is full'));
 
   await launchAs(resident, phone);
-  await press('Bills', 'tab');
+  await pressControl('Bills', 'tab');
 
   expect(await screen.findByText('Unpaid')).toBeOnTheScreen();
 });

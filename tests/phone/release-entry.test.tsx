@@ -26,7 +26,7 @@ import {
   waitForSignInCode,
   waitUntil,
 } from '../support';
-import { press, typeInto } from '../support/phone';
+import { pressControl, typeInto } from '../support/phone';
 import { registerRunningApp } from '../support/phone/running-app';
 import { prepareLaunch } from '../support/phone/system-events';
 import { startReleaseFunctions } from './release-support/release-functions';
@@ -67,26 +67,26 @@ async function logPackageWithPhoto({ unitId, userId }: { unitId: string; userId:
 
 async function signInAndJoinHome(unitId: string) {
   const email = createEmail();
-  await press('Sign in');
+  await pressControl('Sign in');
   await typeInto('E-mail address', email);
-  await press('Send code');
+  await pressControl('Send code');
   await typeInto('Sign-in code', await waitForSignInCode(email));
   await typeInto('Display name', 'Mali S.');
-  await press('Continue');
+  await pressControl('Continue');
   await typeInto('Invitation code', (await office.issueInviteCode({ unitId })).code);
-  await press('Join home');
+  await pressControl('Join home');
 }
 
 async function reportPaymentWithSlip(slip: Buffer) {
   const asset = { uri: 'file:///picker/slip', width: 600, height: 800 };
   fileContentByUri.set(asset.uri, slip);
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets: [asset] });
-  await press('Bills', 'tab');
-  await press('Report payment');
-  await press(/Attach slip/);
-  await press('Choose from gallery');
+  await pressControl('Bills', 'tab');
+  await pressControl('Report payment');
+  await pressControl(/Attach slip/);
+  await pressControl('Choose from gallery');
   await screen.findByText('Slip attached');
-  await press('Submit ฿1,500.00');
+  await pressControl('Submit ฿1,500.00');
   await screen.findByText('Submitted');
 }
 

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { createResidentWithHome, office } from '../support';
-import { allowConsoleMessage, closeApp, launchAs, openLink, press } from '../support/phone';
+import { allowConsoleMessage, closeApp, launchAs, openLink, pressControl } from '../support/phone';
 
 test('an unknown link says so and leads back to Home', async () => {
   await launchAs(await createResidentWithHome());
 
   await openLink('chaikha://no-such-page');
   await screen.findByText('This link doesn’t work');
-  await press('Go to Home');
+  await pressControl('Go to Home');
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
 });
@@ -27,7 +27,7 @@ test('a screen that throws shows the error screen, and Retry recovers', async ()
 
   await phone.launch();
   await screen.findByText('Something went wrong');
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByText('฿1,500.00')).toBeOnTheScreen();
 });

@@ -14,7 +14,7 @@ import {
   createPhone,
   injectFault,
   launchAs,
-  press,
+  pressControl,
   requestedUrls,
   setPhoneClock,
   typeInto,
@@ -22,9 +22,9 @@ import {
 
 async function requestCode(typedEmail: string, phone = createPhone()) {
   await phone.launch();
-  await press('Sign in');
+  await pressControl('Sign in');
   await typeInto('E-mail address', typedEmail);
-  await press('Send code');
+  await pressControl('Send code');
   return phone;
 }
 
@@ -51,7 +51,7 @@ describe('the e-mail step', () => {
     await requestCode(email);
 
     await screen.findByText(/This is taking too long/, {}, { timeout: 60_000 });
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByText(new RegExp(`sent to ${email}`))).toBeOnTheScreen();
   });
@@ -61,7 +61,7 @@ describe('the e-mail step', () => {
     injectFault('requestSignInCode', 'drop_response');
     await requestCode(email);
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByText('Check your e-mail')).toBeOnTheScreen();
     expect(await listMail(email)).toHaveLength(1);
@@ -71,10 +71,10 @@ describe('the e-mail step', () => {
     const email = createEmail();
     await createPhone().launch();
 
-    await press('ภาษาไทย');
-    await press('เข้าสู่ระบบ');
+    await pressControl('ภาษาไทย');
+    await pressControl('เข้าสู่ระบบ');
     await typeInto('อีเมล', email);
-    await press('ส่งรหัส');
+    await pressControl('ส่งรหัส');
 
     expect((await waitForMail(email)).subject).toMatch(/[ก-๙]/);
   });
@@ -125,7 +125,7 @@ describe('the display name', () => {
     const email = await openProfileForm();
 
     await typeInto('Display name', '  น้ำฝน  Zoë 👨‍👩‍👧 ');
-    await press('Continue');
+    await pressControl('Continue');
 
     const user = await waitUntil(async () =>
       (await listDocuments('users', { email })).find(({ displayName }) => displayName),
@@ -137,7 +137,7 @@ describe('the display name', () => {
     await openProfileForm();
 
     await typeInto('Display name', ' \u200b ');
-    await press('Continue');
+    await pressControl('Continue');
 
     expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
   });

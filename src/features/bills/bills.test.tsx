@@ -5,7 +5,7 @@ import {
   getDeliveredCount,
   launchAs,
   openLink,
-  press,
+  pressControl,
   scrollListTo,
   setAppState,
   setPhoneClock,
@@ -46,7 +46,7 @@ describe('balance', () => {
     const dueDate = getDateKey(Date.now());
     await office.issueInvoice({ unitId: resident.unitId, dueDate, isImported: true });
     await launchAs(resident);
-    await press('Bills', 'tab');
+    await pressControl('Bills', 'tab');
     await screen.findByText('Unpaid');
 
     setPhoneClock(getBangkokTime(dueDate, '23:59'));
@@ -65,7 +65,7 @@ describe('balance', () => {
     await phone.waitForStoredText(invoice.id);
 
     phone.setOnline(false);
-    await press('Bills', 'tab');
+    await pressControl('Bills', 'tab');
 
     expect(await screen.findByText('Unpaid')).toBeOnTheScreen();
   });
@@ -85,7 +85,7 @@ describe('with 45 paid invoices', () => {
     await screen.findByText('฿250.50');
     expect(getDeliveredCount('invoices')).toBe(1);
 
-    await press('Bills', 'tab');
+    await pressControl('Bills', 'tab');
     await screen.findAllByText('Paid');
 
     expect(getDeliveredCount('invoices')).toBe(1 + 20);
@@ -93,7 +93,7 @@ describe('with 45 paid invoices', () => {
 
   test('scrolling loads the older pages', async () => {
     await launchAs(resident);
-    await press('Bills', 'tab');
+    await pressControl('Bills', 'tab');
     await screen.findAllByText('Paid');
 
     for (const [offset, monthCount] of [
@@ -109,11 +109,11 @@ describe('with 45 paid invoices', () => {
 
   test('the fee history reads twelve months, and lists a month’s invoices as one sum', async () => {
     await launchAs(resident);
-    await press('Bills', 'tab');
+    await pressControl('Bills', 'tab');
     await screen.findAllByText('Paid');
     const initialReadCount = getDeliveredCount('invoices');
 
-    await press(/Fee history/);
+    await pressControl(/Fee history/);
 
     expect(await screen.findByText('฿12,250.50')).toBeOnTheScreen();
     expect(screen.getByRole('img', { name: /The highest is ฿1,250.50/ })).toBeOnTheScreen();
@@ -166,9 +166,9 @@ describe('a receipt', () => {
     const name = 'Receipt-บร-2570-0042.pdf';
     const expectedFile = { name, url: `file:///cache/${name}`, mimeType: 'application/pdf' };
 
-    await press('Share');
+    await pressControl('Share');
     await waitFor(() => expect(phone.fileExporter.share).toHaveBeenCalledWith(expectedFile));
-    await press('Save');
+    await pressControl('Save');
 
     expect(await screen.findByText('Receipt saved')).toBeOnTheScreen();
     expect(phone.fileExporter.saveToFiles).toHaveBeenCalledWith(expectedFile);
@@ -177,7 +177,7 @@ describe('a receipt', () => {
   test('says so when its PDF is missing', async () => {
     const phone = await openReceipt({ pdfKey: 'missing-pdf' });
 
-    await press('View PDF');
+    await pressControl('View PDF');
 
     expect(await screen.findByText(/The PDF of this receipt is missing/)).toBeOnTheScreen();
     expect(phone.fileExporter.viewPdf).not.toHaveBeenCalled();

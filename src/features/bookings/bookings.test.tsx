@@ -16,7 +16,7 @@ import {
   injectFault,
   launchAs,
   openLink,
-  press,
+  pressControl,
   scrollListTo,
   setPhoneClock,
   waitForAbsence,
@@ -50,14 +50,14 @@ async function createCourt(facilityFields = {}) {
 
 async function openCourt(resident: { email: string }) {
   const phone = await launchAs(resident);
-  await press('Book');
-  await press(/^Open 17:00/);
+  await pressControl('Book');
+  await pressControl(/^Open 17:00/);
   return phone;
 }
 
 async function requestSlot(clockTime: string) {
-  await press(clockTime, 'radio');
-  await press('Request booking');
+  await pressControl(clockTime, 'radio');
+  await pressControl('Request booking');
 }
 
 // In UTC and in the Americas, 00:30 in Bangkok is still the previous day.
@@ -68,10 +68,10 @@ describe('the facility page', () => {
     const { resident, listBookings } = await createCourt();
     await launchAs(resident);
 
-    await press('Book');
-    await press(/Open 17:00–22:00/);
-    await press('19:00', 'radio');
-    await press('Request booking');
+    await pressControl('Book');
+    await pressControl(/Open 17:00–22:00/);
+    await pressControl('19:00', 'radio');
+    await pressControl('Request booking');
 
     expect(await screen.findByText('19:00–20:00')).toBeOnTheScreen();
     const bookings = await listBookings();
@@ -101,7 +101,7 @@ describe('the facility page', () => {
     await screen.findByRole('radio', { name: '17:00' });
     const initialReadCount = getDeliveredCount('facilityAvailability');
 
-    await press('Choose a date');
+    await pressControl('Choose a date');
     fireEvent(await screen.findByTestId('date-time-picker'), 'confirm', getTime('12:00', 10));
 
     expect(await screen.findByRole('radio', { name: '20:00, taken' })).toBeDisabled();
@@ -117,7 +117,7 @@ describe('the facility page', () => {
 
     expect(await screen.findByText(/has used all its bookings here/)).toBeOnTheScreen();
     expect(screen.getByText('0 of 1 booking left')).toBeOnTheScreen();
-    await press('19:00', 'radio');
+    await pressControl('19:00', 'radio');
     await screen.findByText(/19:00–20:00/);
     expect(screen.getByRole('button', { name: 'Request booking' })).toBeDisabled();
   });
@@ -125,7 +125,7 @@ describe('the facility page', () => {
   test('a selected slot that is taken meanwhile is explained and cannot be requested', async () => {
     const { resident, createBooking } = await createCourt();
     await openCourt(resident);
-    await press('19:00', 'radio');
+    await pressControl('19:00', 'radio');
 
     await createBooking(getTime('19:20'), { userId: null });
 
@@ -153,7 +153,7 @@ describe('the facility page', () => {
   test('offline, a selected slot cannot be requested', async () => {
     const { resident } = await createCourt();
     const phone = await openCourt(resident);
-    await press('19:00', 'radio');
+    await pressControl('19:00', 'radio');
 
     phone.setOnline(false);
 
@@ -173,7 +173,7 @@ describe('a transport fault while booking', () => {
 
     await requestSlot('19:00');
     await screen.findByText(expectedMessage, {}, { timeout: 60_000 });
-    await press('Request booking');
+    await pressControl('Request booking');
 
     expect(await screen.findByText('19:00–20:00')).toBeOnTheScreen();
     expect(await listBookings()).toHaveLength(1);
@@ -198,9 +198,9 @@ describe('a booking', () => {
     const booking = await createBooking(getTime('19:00'));
     await launchAs(resident);
 
-    await press(/Tennis court/);
-    await press('Cancel booking');
-    await press('Yes, cancel');
+    await pressControl(/Tennis court/);
+    await pressControl('Cancel booking');
+    await pressControl('Yes, cancel');
 
     expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
     expect(await getDocument(`bookings/${booking.id}`)).toMatchObject({ status: 'cancelled' });
@@ -211,7 +211,7 @@ describe('a booking', () => {
     await createBooking(getTime('19:00'), { userId: 'housemate' });
     await launchAs(resident);
 
-    await press(/Tennis court/);
+    await pressControl(/Tennis court/);
 
     expect(await screen.findByText(/Only the person who booked or the office can cancel/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Cancel booking' })).toBeNull();
@@ -222,7 +222,7 @@ describe('a booking', () => {
     await createBooking(getTime('00:00'));
     await launchAs(resident);
 
-    await press(/Tennis court/);
+    await pressControl(/Tennis court/);
 
     expect(await screen.findByText('00:00–01:00')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Cancel booking' })).toBeNull();
@@ -236,7 +236,7 @@ describe('a booking', () => {
 
     phone.setOnline(false);
     await phone.launch();
-    await press(/Tennis court/);
+    await pressControl(/Tennis court/);
 
     expect(await screen.findByRole('button', { name: 'Cancel booking' })).toBeDisabled();
   });
@@ -261,8 +261,8 @@ describe('the lists', () => {
     const { resident, createBooking } = await createCourt();
     const booking = await createBooking(getTime('19:00', 3), { status: 'pending' });
     await launchAs(resident);
-    await press('Book');
-    await press(/My Bookings/);
+    await pressControl('Book');
+    await pressControl(/My Bookings/);
     await screen.findByText('Pending');
 
     await office.rejectBooking({ bookingId: booking.id, rejectReason: 'The net is being replaced.' });
@@ -283,7 +283,7 @@ describe('the lists', () => {
     await launchAs(resident);
     await openLink('chaikha:///bookings');
 
-    await press('Past', 'tab');
+    await pressControl('Past', 'tab');
     await screen.findByText('Reason 0');
     expect(getDeliveredCount('bookings')).toBe(20);
 

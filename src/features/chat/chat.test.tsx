@@ -15,7 +15,7 @@ import {
   getDeliveredCount,
   launchAs,
   openLink,
-  press,
+  pressControl,
   setAppState,
   typeInto,
 } from '@tests/support/phone';
@@ -25,13 +25,13 @@ describe('the office chat', () => {
     const resident = await createResidentWithHome({ displayName: 'Mali' });
     const phone = await launchAs(resident);
     phone.photoPicker.pick.mockResolvedValue(Array.from({ length: 5 }, () => createPickedPhoto()));
-    await press('Office chat');
+    await pressControl('Office chat');
 
     await typeInto('Message', ' The tap leaks\n');
-    await press('Add photos');
-    await press('Choose from gallery');
+    await pressControl('Add photos');
+    await pressControl('Choose from gallery');
     await screen.findByRole('button', { name: 'Up to 4 photos', disabled: true });
-    await press('Send');
+    await pressControl('Send');
 
     const [message] = await waitForDocuments(`chats/${getOfficeChatId(resident.membershipId)}/messages`, {});
     expect(message).toMatchObject({ text: 'The tap leaks', authorName: 'Mali', senderType: 'resident' });
@@ -45,13 +45,13 @@ describe('the office chat', () => {
     const reply = { text: 'Call 02-123-4567', photos: [PHOTO_BASE64], isImported: true };
     await office.sendOfficeMessage({ membershipId: resident.membershipId, ...reply });
     const phone = await launchAs(resident);
-    await press(/Office chat/);
+    await pressControl(/Office chat/);
     await screen.findByTestId('media-image');
 
     fireEvent(screen.getByText('Call 02-123-4567'), 'longPress');
     await screen.findByText('Copy text');
     expect(screen.queryByText('Report')).toBeNull();
-    await press('Copy text');
+    await pressControl('Copy text');
 
     expect(phone.system.copyText).toHaveBeenCalledWith('Call 02-123-4567');
   });
@@ -64,9 +64,9 @@ describe('the office chat', () => {
     await launchAs(resident);
     await office.sendOfficeMessage({ membershipId, text: 'Second', isImported: true });
 
-    await press(/Office chat.*2/);
+    await pressControl(/Office chat.*2/);
     await waitForDocument(`readMarkers/${getReadMarkerId(resident.userId, getOfficeChatId(membershipId))}`);
-    await press('Back');
+    await pressControl('Back');
 
     expect(await screen.findByRole('button', { name: 'Office chat' })).toBeOnTheScreen();
   });
@@ -75,7 +75,7 @@ describe('the office chat', () => {
     const resident = await createResidentWithHome();
     const markerPath = `readMarkers/${getReadMarkerId(resident.userId, getOfficeChatId(resident.membershipId))}`;
     await launchAs(resident);
-    await press('Office chat');
+    await pressControl('Office chat');
     await screen.findByText('No messages yet');
 
     setAppState('background');
@@ -92,7 +92,7 @@ describe('the office chat', () => {
     await openLink('chaikha://office-chat?text=About%20January');
     await screen.findByDisplayValue('About January');
     await typeInto('Message', 'My own words');
-    await press('Back');
+    await pressControl('Back');
 
     await openLink('chaikha://office-chat?text=About%20February');
 
@@ -101,7 +101,7 @@ describe('the office chat', () => {
 
   test('a paste over the limit is kept whole and cannot be sent', async () => {
     await launchAs(await createResidentWithHome());
-    await press('Office chat');
+    await pressControl('Office chat');
 
     await typeInto('Message', 'ก'.repeat(2005));
 
@@ -139,7 +139,7 @@ describe('the room', () => {
     await office.sendRoomMessage({ projectId: resident.projectId, text: 'The pool is open' });
     await screen.findByText('Office');
 
-    await press('Options for Office’s message');
+    await pressControl('Options for Office’s message');
 
     expect(await screen.findByText('Report')).toBeOnTheScreen();
     expect(screen.queryByText('Block user')).toBeNull();

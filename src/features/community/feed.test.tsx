@@ -8,7 +8,7 @@ import {
   injectFault,
   launchAs,
   openLink,
-  press,
+  pressControl,
   scrollListTo,
   typeInto,
 } from '@tests/support/phone';
@@ -16,9 +16,9 @@ import {
 async function writePost(text: string) {
   const resident = await createResidentWithHome({ displayName: 'Mali' });
   const phone = await launchAs(resident);
-  await press('Community', 'tab');
-  await press('New post');
-  await press('I agree');
+  await pressControl('Community', 'tab');
+  await pressControl('New post');
+  await pressControl('I agree');
   await typeInto('Your post', text);
   return { phone, listPosts: () => listDocuments('posts', { projectId: resident.projectId }) };
 }
@@ -37,11 +37,11 @@ describe('posting', () => {
   test('a post with photos shows its upload progress, then appears in the feed', async () => {
     const { phone, listPosts } = await writePost('Free boxes');
     phone.photoPicker.pick.mockResolvedValue([createPickedPhoto(), createPickedPhoto()]);
-    await press('Add photos');
-    await press('Choose from gallery');
+    await pressControl('Add photos');
+    await pressControl('Choose from gallery');
     await screen.findByRole('button', { name: 'Remove photo 2' });
 
-    await press('Post');
+    await pressControl('Post');
 
     await screen.findByText(/Uploading photo \d of 2/);
     expect(await screen.findByRole('button', { name: 'Options for Mali’s post' })).toBeOnTheScreen();
@@ -52,9 +52,9 @@ describe('posting', () => {
 
   test('a second post starts empty, without the guidelines', async () => {
     await writePost('Free boxes');
-    await press('Post');
+    await pressControl('Post');
 
-    await press('New post');
+    await pressControl('New post');
 
     expect(await screen.findByLabelText('Your post')).toHaveDisplayValue('');
   });
@@ -63,11 +63,11 @@ describe('posting', () => {
     const { listPosts } = await writePost('Free boxes');
     const liftFault = injectFault(':commit', 'drop_request', Infinity);
 
-    await press('Post');
+    await pressControl('Post');
     await screen.findByText(/couldn’t reach the server/);
     expect(screen.getByLabelText('Your post')).toHaveDisplayValue('Free boxes');
     liftFault();
-    await press('Post');
+    await pressControl('Post');
 
     await screen.findByText('Your post is up');
     expect(await listPosts()).toHaveLength(1);
@@ -77,7 +77,7 @@ describe('posting', () => {
     const { listPosts } = await writePost('Free boxes');
     injectFault(':commit', 'drop_response', Infinity);
 
-    await press('Post');
+    await pressControl('Post');
 
     await screen.findByText('Your post is up');
     expect(await listPosts()).toHaveLength(1);
@@ -87,7 +87,7 @@ describe('posting', () => {
     await writePost('Free boxes');
     injectFault(':commit', 'hang', Infinity);
 
-    await press('Post');
+    await pressControl('Post');
 
     await screen.findByText(/taking too long/, {}, { timeout: 45_000 });
     expect(screen.getByLabelText('Your post')).toHaveDisplayValue('Free boxes');
@@ -102,7 +102,7 @@ test('the feed reads one page when it opens, and one more at its end', async () 
     Array.from({ length: 45 }, (_, index) => ({ text: `Post ${index + 1}` })),
   );
   await launchAs(resident);
-  await press('Community', 'tab');
+  await pressControl('Community', 'tab');
   await screen.findByText('Post 45');
   expect(getDeliveredCount('posts')).toBe(20);
 
@@ -117,7 +117,7 @@ describe('a post', () => {
     const { postId } = await openPost();
 
     await typeInto('Write a comment', 'Still available?');
-    await press('Send');
+    await pressControl('Send');
 
     await screen.findByText('Still available?');
     await waitFor(() => expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue(''));
@@ -140,8 +140,8 @@ describe('a post', () => {
     const { postId } = await openPost([{ text: 'All gone' }]);
 
     fireEvent(await screen.findByText('All gone'), 'longPress');
-    await press('Delete comment');
-    await press('Delete');
+    await pressControl('Delete comment');
+    await pressControl('Delete');
 
     expect(await screen.findByText('No comments yet')).toBeOnTheScreen();
     expect(await listDocuments('comments', { postId })).toEqual([]);
@@ -150,9 +150,9 @@ describe('a post', () => {
   test('closes when its author deletes it', async () => {
     const { postId } = await openPost();
 
-    await press('Options for Mali’s post');
-    await press('Delete post');
-    await press('Delete');
+    await pressControl('Options for Mali’s post');
+    await pressControl('Delete post');
+    await pressControl('Delete');
 
     await screen.findByRole('tab', { selected: true });
     expect(await getDocument(`posts/${postId}`)).toBeNull();

@@ -7,7 +7,7 @@ import {
   launchAs,
   openLink,
   type Phone,
-  press,
+  pressControl,
   pressHardwareBack,
   setAppState,
   setPhoneClock,
@@ -88,8 +88,8 @@ describe('the lock screen', () => {
     phone.setOnline(false);
     await phone.launch();
 
-    await press('Forgot PIN?');
-    await press('Sign out');
+    await pressControl('Forgot PIN?');
+    await pressControl('Sign out');
 
     expect(await screen.findByText('Sign in again, then set a new PIN in Settings.')).toBeOnTheScreen();
     await waitFor(() => expect(phone.secureStorage.items.has(LOCK_STORAGE_KEY)).toBe(false));
@@ -148,7 +148,7 @@ describe('in the background', () => {
 
   test('a clock that is set back locks the app, above an open sheet', async () => {
     await launchUnlocked();
-    await press(/Switch home/);
+    await pressControl(/Switch home/);
     await screen.findByText('Your homes');
 
     spendInBackground(-60 * MINUTE_MS);
@@ -167,7 +167,7 @@ describe('biometric unlock', () => {
     await waitFor(() => expect(phone.biometrics.authenticate).toHaveBeenCalled());
 
     spendInBackground(1000);
-    await press('Use Face ID');
+    await pressControl('Use Face ID');
 
     expect(await findHomeTab()).toBeOnTheScreen();
     expect(phone.biometrics.authenticate).toHaveBeenCalledTimes(2);
@@ -191,7 +191,7 @@ describe('App lock settings', () => {
     await launchAs(resident, phone);
     await openLink('chaikha://app-lock');
 
-    await press(/Touch ID, with PIN/, 'radio');
+    await pressControl(/Touch ID, with PIN/, 'radio');
     await enterPin(PIN);
     await enterPin(WRONG_PIN);
     await screen.findByText('The PINs didn’t match. Choose it again.');
@@ -209,7 +209,7 @@ describe('App lock settings', () => {
     await launchAs(resident, phone);
     await openLink('chaikha://app-lock');
 
-    await press(/Face ID, with PIN/, 'radio');
+    await pressControl(/Face ID, with PIN/, 'radio');
 
     expect(await screen.findByText(/so the lock wasn’t changed/)).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: /Off/ })).toBeChecked();
@@ -218,7 +218,7 @@ describe('App lock settings', () => {
   test('replace the PIN after the current one is entered', async () => {
     const phone = await launchUnlocked('chaikha://app-lock');
 
-    await press('Change PIN');
+    await pressControl('Change PIN');
     await enterPin(PIN);
     await screen.findByText('Choose a 6-digit PIN');
     await enterPin('135790');
@@ -235,7 +235,7 @@ describe('App lock settings', () => {
   test('turn the lock off only for the current PIN', async () => {
     const phone = await launchUnlocked('chaikha://app-lock');
 
-    await press(/Off/, 'radio');
+    await pressControl(/Off/, 'radio');
     await enterPin(WRONG_PIN);
     await screen.findByText('Wrong PIN. 4 tries left.');
     expect(phone.secureStorage.items.has(LOCK_STORAGE_KEY)).toBe(true);

@@ -2,7 +2,15 @@ import { DAY_MS } from '@chaikha/domain';
 import { screen } from '@testing-library/react-native';
 
 import { createEstate, createId, createResidentWithHome, listDocuments, office, signInResident } from '@tests/support';
-import { createPhone, injectFault, launchAs, openLink, press, requestedUrls, typeInto } from '@tests/support/phone';
+import {
+  createPhone,
+  injectFault,
+  launchAs,
+  openLink,
+  pressControl,
+  requestedUrls,
+  typeInto,
+} from '@tests/support/phone';
 
 const HOME_SWITCHER = /Switch home: .*A-1203/;
 
@@ -21,7 +29,7 @@ async function openJoinHome(launchUrl?: string) {
 
 async function submitCode(text: string) {
   await typeInto('Invitation code', text);
-  await press('Join home');
+  await pressControl('Join home');
 }
 
 describe('typing a code', () => {
@@ -86,7 +94,7 @@ describe('a network fault', () => {
     await submitCode(await issueCode());
 
     await screen.findByText(message, {}, { timeout: 60_000 });
-    await press('Join home');
+    await pressControl('Join home');
 
     await screen.findByRole('button', { name: HOME_SWITCHER });
     expect(await listDocuments('memberships', { userId: resident.userId })).toHaveLength(1);
@@ -123,7 +131,7 @@ describe('an invite link', () => {
     await launchAs(await createResidentWithHome());
 
     await openLink(`chaikha://join/${await issueCode({ unitLabel: '88/14' })}`);
-    await press('Join home');
+    await pressControl('Join home');
 
     expect(await screen.findByRole('button', { name: /Switch home: .*88\/14/ })).toBeOnTheScreen();
   });

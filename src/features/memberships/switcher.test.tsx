@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { createEstate, createResidentWithHome, joinHome, office } from '@tests/support';
-import { injectFault, launchAs, press, pressHardwareBack, waitForAbsence } from '@tests/support/phone';
+import { injectFault, launchAs, pressControl, pressHardwareBack, waitForAbsence } from '@tests/support/phone';
 
 async function createResidentWithTwoHomes() {
   const resident = await createResidentWithHome();
@@ -17,7 +17,7 @@ test('each row shows that home’s balance and waiting packages', async () => {
   await office.logPackage({ unitId: resident.village.unitId });
   await launchAs(resident);
 
-  await press(/Switch home/);
+  await pressControl(/Switch home/);
 
   const row = within(await screen.findByRole('radio', { name: /88\/14 · Tenant/ }));
   expect(await row.findByText('฿820.00 due')).toBeOnTheScreen();
@@ -29,8 +29,8 @@ test('the old home’s balance never shows under the new name while the new one 
   await screen.findByText('฿1,500.00');
   const liftFault = injectFault('/Listen/channel', 'drop_request', Infinity);
 
-  await press(/Switch home/);
-  await press(/Baan Lamduan/, 'radio');
+  await pressControl(/Switch home/);
+  await pressControl(/Baan Lamduan/, 'radio');
 
   await screen.findByRole('button', { name: 'Switch home: Baan Lamduan · 88/14' });
   expect(screen.queryByText('฿1,500.00')).toBeNull();
@@ -41,8 +41,8 @@ test('the old home’s balance never shows under the new name while the new one 
 test('the selected home is remembered across a restart', async () => {
   const resident = await createResidentWithTwoHomes();
   const phone = await launchAs(resident);
-  await press(/Switch home/);
-  await press(/Baan Lamduan/, 'radio');
+  await pressControl(/Switch home/);
+  await pressControl(/Baan Lamduan/, 'radio');
   await phone.waitForStoredText(`selectedMembershipId\\":\\"${resident.userId}`);
 
   await phone.launch();
@@ -52,7 +52,7 @@ test('the selected home is remembered across a restart', async () => {
 
 test('Android’s Back button closes the sheet', async () => {
   await launchAs(await createResidentWithHome());
-  await press(/Switch home/);
+  await pressControl(/Switch home/);
   await screen.findByText('Your homes');
 
   pressHardwareBack();

@@ -11,7 +11,7 @@ import {
   waitForDocument,
 } from '@tests/support';
 import { createComments, createMessages, createPosts } from '@tests/support/community';
-import { launchAs, openLink, press, waitForAbsence } from '@tests/support/phone';
+import { launchAs, openLink, pressControl, waitForAbsence } from '@tests/support/phone';
 
 async function createNeighbours() {
   const resident = await createResidentWithHome({ displayName: 'Mali' });
@@ -23,10 +23,10 @@ async function createNeighbours() {
 }
 
 async function sendReport(optionsLabel: string, reason: string) {
-  await press(optionsLabel);
-  await press('Report');
-  await press(reason, 'radio');
-  await press('Send report');
+  await pressControl(optionsLabel);
+  await pressControl('Report');
+  await pressControl(reason, 'radio');
+  await pressControl('Send report');
   await waitForAbsence('Send report');
 }
 
@@ -35,7 +35,7 @@ describe('reporting', () => {
     const { resident, neighbour } = await createNeighbours();
     const [postId] = await createPosts(neighbour, [{ text: 'Buy my cream' }]);
     await launchAs(resident);
-    await press('Community', 'tab');
+    await pressControl('Community', 'tab');
 
     for (let attempt = 0; attempt < 3; attempt++) await sendReport('Options for Boon’s post', 'Spam or advertising');
 
@@ -64,7 +64,7 @@ describe('hidden content', () => {
     const [targetId] = await createPosts(resident, [{ text: 'Buy my cream' }]);
     const target = { projectId: resident.projectId, targetType: 'post', targetId } as const;
     await launchAs(resident);
-    await press('Community', 'tab');
+    await pressControl('Community', 'tab');
     await screen.findByText('Buy my cream');
 
     await office.hideContent(target);
@@ -105,15 +105,15 @@ describe('blocking', () => {
     await createPosts(neighbour, [{ text: 'Post by Boon' }]);
     await createPosts(resident, [{ text: 'Post by Mali' }]);
     const phone = await launchAs(resident);
-    await press('Community', 'tab');
+    await pressControl('Community', 'tab');
     await screen.findByText('Post by Boon');
     await phone.waitForStoredText('Post by Boon');
     await phone.waitForStoredText('"blocks"');
     phone.setOnline(false);
 
-    await press('Options for Boon’s post');
-    await press('Block user');
-    await press('Block');
+    await pressControl('Options for Boon’s post');
+    await pressControl('Block user');
+    await pressControl('Block');
     await waitForAbsence('Post by Boon');
 
     await phone.waitForStoredText('isBlocked');
@@ -132,7 +132,7 @@ describe('blocking', () => {
     await storeBlock();
     await launchAs(resident);
 
-    await press('Community', 'tab');
+    await pressControl('Community', 'tab');
 
     expect(await screen.findByText('An older post')).toBeOnTheScreen();
     expect(screen.queryByText('Post by Boon')).toBeNull();
@@ -145,7 +145,7 @@ describe('blocking', () => {
     await launchAs(resident);
     await openLink('chaikha://blocked-users');
 
-    await press('Unblock Boon');
+    await pressControl('Unblock Boon');
 
     await screen.findByText('No blocked users');
     await waitForDeletion(blockPath);

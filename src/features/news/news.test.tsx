@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { PAGE_SIZE } from '@/api';
 import { createDocuments, createEstate, createResidentWithHome, office } from '@tests/support';
-import { getDeliveredCount, launchAs, openLink, press } from '@tests/support/phone';
+import { getDeliveredCount, launchAs, openLink, pressControl } from '@tests/support/phone';
 
 describe('announcements', () => {
   const REGULATION_BODY = '1. No <b>drilling</b> & no {{noise}}.\n\n2. งดใช้เสียงหลัง 22:00 น.';
@@ -45,7 +45,7 @@ describe('announcements', () => {
     await launchAs(resident);
     await screen.findByText('Notice 0');
 
-    await press('See all: Announcements');
+    await pressControl('See all: Announcements');
 
     await screen.findByText('Notice 3');
     expect(getDeliveredCount('announcements')).toBe(3 + PAGE_SIZE);
@@ -53,10 +53,10 @@ describe('announcements', () => {
 
   test("a regulation opens with the office's text intact and selectable", async () => {
     await launchAs(resident);
-    await press('News');
-    await press('Regulations', 'tab');
+    await pressControl('News');
+    await pressControl('Regulations', 'tab');
 
-    await press(/Quiet hours/);
+    await pressControl(/Quiet hours/);
 
     await screen.findByRole('heading', { name: 'Regulation' });
     expect(await screen.findByText(REGULATION_BODY, { normalizer: (text) => text })).toHaveProp('selectable', true);
@@ -91,18 +91,18 @@ describe('emergency contacts', () => {
     phone.setOnline(false);
     await phone.launch();
 
-    await press('Emergency Contacts');
-    await press(/^Call Police/);
-    await press(/^Call Office/);
+    await pressControl('Emergency Contacts');
+    await pressControl(/^Call Police/);
+    await pressControl(/^Call Office/);
 
     expect(phone.system.openUrl.mock.calls).toEqual([['tel:191'], ['tel:+6621234567']]);
   });
 
   test("a contact's second number has its own button", async () => {
     const phone = await launchAs(resident);
-    await press('Emergency Contacts');
+    await pressControl('Emergency Contacts');
 
-    await press('Call 089-876-5432');
+    await pressControl('Call 089-876-5432');
 
     expect(phone.system.openUrl.mock.calls).toEqual([['tel:+66898765432']]);
   });
@@ -110,13 +110,13 @@ describe('emergency contacts', () => {
   test('a device that cannot dial says so and offers to copy the number', async () => {
     const phone = await launchAs(resident);
     phone.system.openUrl.mockRejectedValue(new Error('No app handles tel: links.'));
-    await press('Emergency Contacts');
+    await pressControl('Emergency Contacts');
 
-    await press(/^Call Office/);
+    await pressControl(/^Call Office/);
 
     expect(await screen.findByText(/can’t make calls, dial this number from another phone/)).toBeOnTheScreen();
     expect(screen.getByText('02-123-4567')).toBeOnTheScreen();
-    await press('Copy number');
+    await pressControl('Copy number');
     await screen.findByText('Number copied');
     expect(phone.system.copyText).toHaveBeenCalledWith('+6621234567');
   });

@@ -10,7 +10,7 @@ import {
   waitForDocument,
 } from '@tests/support';
 import { buildNotification, storeNotifications } from '@tests/support/notifications';
-import { createPhone, getDeliveredCount, launchAs, openLink, press, setAppState } from '@tests/support/phone';
+import { createPhone, getDeliveredCount, launchAs, openLink, pressControl, setAppState } from '@tests/support/phone';
 
 function storeUnreadNotifications(resident: ResidentWithHome, count: number) {
   return storeNotifications(
@@ -35,7 +35,7 @@ describe('the inbox', () => {
     ]);
     await launchAs(resident);
 
-    await press('Inbox, 2 unread');
+    await pressControl('Inbox, 2 unread');
 
     for (const name of [
       /^Unread, New invoice, Fees for January 2027, Suan Rim Nam · A-1203,/,
@@ -52,8 +52,8 @@ describe('the inbox', () => {
     await storeNotifications([invoiceNotification, buildNotification(resident)]);
     await launchAs(resident);
 
-    await press('Inbox, 2 unread');
-    await press('Mark as read: New invoice');
+    await pressControl('Inbox, 2 unread');
+    await pressControl('Mark as read: New invoice');
 
     expect(await screen.findByText('1 unread')).toBeOnTheScreen();
     await waitForDocument(`notifications/${invoiceNotification.id}`, ({ read }) => read);
@@ -64,7 +64,7 @@ describe('the inbox', () => {
     await storeUnreadNotifications(resident, 45);
     await launchAs(resident);
 
-    await press('Inbox, 9+ unread');
+    await pressControl('Inbox, 9+ unread');
     await screen.findByText('Delivered by Carrier 0');
 
     expect(getDeliveredCount('notifications')).toBe(10 + 20);
@@ -75,8 +75,8 @@ describe('the inbox', () => {
     await storeUnreadNotifications(resident, 40);
     await launchAs(resident);
 
-    await press(/^Inbox/);
-    await press('Mark all as read');
+    await pressControl(/^Inbox/);
+    await pressControl('Mark all as read');
 
     await screen.findByText('All marked as read');
     expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
@@ -90,11 +90,11 @@ describe('the inbox', () => {
     await office.publishAnnouncement({ projectId: otherEstate.projectId, title: 'Gate repair' });
     await launchAs(resident);
 
-    await press('Inbox, 1 unread');
-    await press(/^Unread, New announcement, Gate repair, Baan Lamduan/);
+    await pressControl('Inbox, 1 unread');
+    await pressControl(/^Unread, New announcement, Gate repair, Baan Lamduan/);
 
     expect(await screen.findByRole('heading', { name: 'Gate repair' })).toBeOnTheScreen();
-    await press('Back');
+    await pressControl('Back');
     expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
   });
 
@@ -109,8 +109,8 @@ describe('the inbox', () => {
       method.mockImplementation(implementation);
     await launchAs(resident, phone);
 
-    await press('Inbox, 1 unread');
-    await press('Mark all as read');
+    await pressControl('Inbox, 1 unread');
+    await pressControl('Mark all as read');
 
     expect(await screen.findByText('All marked as read')).toBeOnTheScreen();
   });
@@ -135,7 +135,7 @@ describe('the preferences', () => {
     await launchAs(await createResidentWithHome(), phone);
     await openLink('chaikha://notification-settings');
 
-    await press('Open Settings');
+    await pressControl('Open Settings');
     setAppState('background');
     phone.push.permission = 'granted';
     setAppState('active');

@@ -11,7 +11,7 @@ import {
   waitForDocument,
 } from '@tests/support';
 import { buildNotification, storeNotifications } from '@tests/support/notifications';
-import { closeApp, createPhone, launchAs, openLink, press, setAppState, typeInto } from '@tests/support/phone';
+import { closeApp, createPhone, launchAs, openLink, pressControl, setAppState, typeInto } from '@tests/support/phone';
 import { enterPin } from '@tests/support/phone/lock';
 
 const FIRST_HOME_NAME = 'Suan Rim Nam · A-1203';
@@ -39,7 +39,7 @@ describe('a tap', () => {
 
     await findPackageScreen();
     expect(screen.getByText(SECOND_HOME_NAME)).toBeOnTheScreen();
-    await press('Back');
+    await pressControl('Back');
     expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
   });
 
@@ -55,7 +55,7 @@ describe('a tap', () => {
 
     await screen.findByText('Discard your changes?');
     expect(screen.getByText(FIRST_HOME_NAME, { includeHiddenElements: true })).toBeOnTheScreen();
-    await press('Discard');
+    await pressControl('Discard');
     expect(await findPackageScreen()).toBeOnTheScreen();
   });
 
@@ -77,7 +77,7 @@ describe('a tap', () => {
     const payload = await createSecondHomePush(resident);
     const phone = await launchAs(resident);
     await openLink('chaikha://app-lock');
-    await press(/Unlock with 6 digits/, 'radio');
+    await pressControl(/Unlock with 6 digits/, 'radio');
     await enterPin('482913');
     await enterPin('482913');
     await screen.findByText('App lock is on');
@@ -123,7 +123,7 @@ describe('a tap', () => {
       await phone.push.tap(payload);
 
       expect(await screen.findByText('This notification can’t be opened')).toBeOnTheScreen();
-      await press('OK');
+      await pressControl('OK');
     }
   });
 });
@@ -198,14 +198,14 @@ describe('the permission prompt', () => {
     const phone = await launchWithUndeterminedPermission();
     expect(phone.pushGateway.requestPermission).not.toHaveBeenCalled();
 
-    await press('Turn on');
+    await pressControl('Turn on');
 
     expect(phone.pushGateway.requestPermission).toHaveBeenCalledTimes(1);
   });
 
   test('does not return after "Not now"', async () => {
     const phone = await launchWithUndeterminedPermission();
-    await press('Not now');
+    await pressControl('Not now');
     await phone.waitForStoredText('notificationPermission');
 
     await phone.launch('chaikha://notification-settings');

@@ -10,7 +10,7 @@ import {
   getDeliveredCount,
   launchAs,
   openLink,
-  press,
+  pressControl,
   setAppState,
   setPhoneClock,
 } from '@tests/support/phone';
@@ -28,8 +28,8 @@ async function openPickupScreen({ phone = createPhone(), hasOlderPackage = false
   const olderPackage = hasOlderPackage ? await logPackage({ unitId, arrivedAt: Date.now() - DAY_MS }) : undefined;
   const parcel = await logPackage({ unitId, carrier: 'DHL' });
   await launchAs(resident, phone);
-  await press(/packages? waiting/);
-  await press('Show QR: DHL');
+  await pressControl(/packages? waiting/);
+  await pressControl('Show QR: DHL');
   await waitForQrValue(parcel.pickupToken);
   return { phone, parcel, olderPackage };
 }
@@ -38,7 +38,7 @@ describe('the pickup screen', () => {
   test('pages to the QR code of another waiting package', async () => {
     const { olderPackage } = await openPickupScreen({ hasOlderPackage: true });
 
-    await press('Next package');
+    await pressControl('Next package');
 
     await waitForQrValue(olderPackage.pickupToken);
     expect(screen.getByText('Package 2 of 2')).toBeOnTheScreen();
@@ -58,7 +58,7 @@ describe('the pickup screen', () => {
     const { parcel, olderPackage } = await openPickupScreen({ hasOlderPackage: true });
     await office.collectPackage({ pickupToken: parcel.pickupToken });
 
-    await press('Show next QR (1 waiting)');
+    await pressControl('Show next QR (1 waiting)');
 
     await waitForQrValue(olderPackage.pickupToken);
   });
@@ -90,8 +90,8 @@ describe('brightness', () => {
     let resolveMaximize: () => void;
     maximize.mockReturnValueOnce(new Promise((resolve) => (resolveMaximize = () => resolve(restore))));
     await openPickupScreen({ phone });
-    await press('Close');
-    await press('Show QR: DHL');
+    await pressControl('Close');
+    await pressControl('Show QR: DHL');
     await screen.findByLabelText('Pickup QR code');
 
     resolveMaximize();
@@ -124,7 +124,7 @@ test('a cold start without a network, 30 days later, shows the cached Home, Bill
   });
   const { pickupToken } = await logPackage({ unitId: resident.unitId, carrier: 'DHL' });
   const phone = await launchAs(resident);
-  await press('Bills', 'tab');
+  await pressControl('Bills', 'tab');
   await phone.waitForStoredText(pickupToken);
   await phone.waitForStoredText('"total":900');
 
@@ -134,10 +134,10 @@ test('a cold start without a network, 30 days later, shows the cached Home, Bill
 
   expect(await screen.findByText('1 package waiting')).toBeOnTheScreen();
   expect(screen.getByText('฿1,742.50')).toBeOnTheScreen();
-  await press('Bills', 'tab');
+  await pressControl('Bills', 'tab');
   expect(await screen.findByText('March 2024')).toBeOnTheScreen();
-  await press('Packages', 'tab');
-  await press('Show QR: DHL');
+  await pressControl('Packages', 'tab');
+  await pressControl('Show QR: DHL');
   await waitForQrValue(pickupToken);
   expect(screen.getByText('Offline')).toBeOnTheScreen();
 });
@@ -146,12 +146,12 @@ test("Home's row opens Waiting although Collected was last selected", async () =
   const resident = await createResidentWithHome();
   await logPackage({ unitId: resident.unitId });
   await launchAs(resident);
-  await press('Packages', 'tab');
-  await press('Collected', 'tab');
+  await pressControl('Packages', 'tab');
+  await pressControl('Collected', 'tab');
   await screen.findByText('No collected packages yet');
-  await press('Home', 'tab');
+  await pressControl('Home', 'tab');
 
-  await press(/1 package waiting/);
+  await pressControl(/1 package waiting/);
 
   expect(await screen.findByRole('tab', { name: 'Waiting · 1', selected: true })).toBeOnTheScreen();
 });

@@ -11,7 +11,7 @@ import {
   type ResidentWithHome,
   waitForDocument,
 } from '@tests/support';
-import { createPickedPhoto, injectFault, launchAs, openLink, press, typeInto } from '@tests/support/phone';
+import { createPickedPhoto, injectFault, launchAs, openLink, pressControl, typeInto } from '@tests/support/phone';
 
 const DESCRIPTION = 'The kitchen tap drips.';
 
@@ -33,13 +33,13 @@ async function requestRepair(resident: ResidentWithHome, description = DESCRIPTI
 }
 
 async function openRepairForm() {
-  await press('Repairs');
-  await press('Request a repair');
+  await pressControl('Repairs');
+  await pressControl('Request a repair');
 }
 
 async function fillRepairForm() {
   await openRepairForm();
-  await press('Plumbing', 'radio');
+  await pressControl('Plumbing', 'radio');
   await typeInto('Describe the problem', DESCRIPTION);
 }
 
@@ -49,12 +49,12 @@ describe('the request form', () => {
     const phone = await launchAs(resident);
     phone.photoPicker.pick.mockResolvedValue([createPickedPhoto(), createPickedPhoto()]);
     await fillRepairForm();
-    await press('Common area', 'radio');
-    await press('Add photos');
-    await press('Choose from gallery');
+    await pressControl('Common area', 'radio');
+    await pressControl('Add photos');
+    await pressControl('Choose from gallery');
     await screen.findByRole('button', { name: 'Remove photo 2' });
 
-    await press('Send request');
+    await pressControl('Send request');
 
     expect(await screen.findByText('Waiting for the office')).toBeOnTheScreen();
     const repairs = await listDocuments('repairRequests', { unitId: resident.unitId });
@@ -67,7 +67,7 @@ describe('the request form', () => {
     await openRepairForm();
     await typeInto('Describe the problem', ' \n ');
 
-    await press('Send request');
+    await pressControl('Send request');
 
     expect(await screen.findByText('Choose the kind of repair.')).toBeOnTheScreen();
     expect(screen.getByText(/so that the office can send the right person/)).toBeOnTheScreen();
@@ -80,13 +80,13 @@ describe('the request form', () => {
     const phone = await launchAs(resident);
     await fillRepairForm();
     injectFault('createRepairRequest', 'drop_request');
-    await press('Send request');
+    await pressControl('Send request');
     await screen.findByText(/couldn’t reach the server/);
     await phone.waitForStoredText(DESCRIPTION);
 
     await phone.launch();
     await openRepairForm();
-    await press('Send request');
+    await pressControl('Send request');
 
     await screen.findByText('Waiting for the office');
     expect(await listDocuments('repairRequests', { unitId: resident.unitId })).toMatchObject([
@@ -100,7 +100,7 @@ describe('the request form', () => {
     await fillRepairForm();
     injectFault('createRepairRequest', 'drop_response');
 
-    await press('Send request');
+    await pressControl('Send request');
 
     expect(await screen.findByText('Waiting for the office')).toBeOnTheScreen();
     expect(await listDocuments('repairRequests', { unitId: resident.unitId })).toHaveLength(1);
@@ -112,7 +112,7 @@ describe('a request', () => {
     const resident = await createRequester();
     const repairId = await requestRepair(resident);
     await launchAs(resident);
-    await press(/kitchen tap/);
+    await pressControl(/kitchen tap/);
     const scheduledAt = getBangkokTime(addDays(getDateKey(Date.now()), 3), '14:00');
 
     await office.setRepairStatus({ repairId, status: 'scheduled', scheduledAt });
@@ -127,10 +127,10 @@ describe('a request', () => {
     const resident = await createRequester();
     const repairId = await requestRepair(resident);
     await launchAs(resident);
-    await press(/kitchen tap/);
+    await pressControl(/kitchen tap/);
 
-    await press('Cancel request');
-    await press('Yes, cancel');
+    await pressControl('Cancel request');
+    await pressControl('Yes, cancel');
 
     await screen.findAllByText('Cancelled');
     expect(await getDocument(`repairRequests/${repairId}`)).toMatchObject({ status: 'cancelled' });
@@ -141,12 +141,12 @@ describe('a request', () => {
     const repairId = await requestRepair(resident);
     await office.setRepairStatus({ repairId, status: 'done' });
     await launchAs(resident);
-    await press('Repairs');
-    await press(/kitchen tap/);
+    await pressControl('Repairs');
+    await pressControl(/kitchen tap/);
 
-    await press('2 of 5 stars', 'radio');
+    await pressControl('2 of 5 stars', 'radio');
     await screen.findByText('Thanks for your rating');
-    await press('5 of 5 stars', 'radio');
+    await pressControl('5 of 5 stars', 'radio');
 
     await waitForDocument(`repairRequests/${repairId}`, ({ rating }) => rating === 5);
     expect(await screen.findByRole('radio', { name: '5 of 5 stars', checked: true })).toBeOnTheScreen();
@@ -158,7 +158,7 @@ describe('a request', () => {
     const repairId = await requestRepair(requester);
     await launchAs(housemate);
 
-    await press(/kitchen tap/);
+    await pressControl(/kitchen tap/);
     await screen.findByText('Waiting for the office');
     expect(screen.queryByRole('button', { name: 'Cancel request' })).toBeNull();
 
@@ -171,9 +171,9 @@ describe('a request', () => {
     const resident = await createRequester();
     await requestRepair(resident);
     await launchAs(resident);
-    await press(/kitchen tap/);
+    await pressControl(/kitchen tap/);
 
-    await press('Message the office');
+    await pressControl('Message the office');
 
     expect(await screen.findByDisplayValue(/^About the repair request of .* \(Plumbing\):/)).toBeOnTheScreen();
   });
@@ -184,7 +184,7 @@ test("the list omits a previous occupant's request", async () => {
   await requestRepair(previousOccupant);
   await launchAs(await createResidentWithHome({ unitId: previousOccupant.unitId }));
 
-  await press('Repairs');
+  await pressControl('Repairs');
 
   expect(await screen.findByText('No repair requests yet')).toBeOnTheScreen();
 });
@@ -198,7 +198,7 @@ test('a project that turns repairs off shows none on Home or by link', async () 
   for (const path of ['repairs', `repairs/${repairId}`, 'new-repair']) {
     await openLink(`chaikha:///${path}`);
     expect(await screen.findByText('No longer available')).toBeOnTheScreen();
-    await press('Back');
+    await pressControl('Back');
     await screen.findByRole('button', { name: 'Book' });
   }
 

@@ -16,7 +16,7 @@ import {
   injectFault,
   launchAs,
   openLink,
-  press,
+  pressControl,
   setAppState,
   setPhoneClock,
   typeInto,
@@ -26,8 +26,8 @@ import * as pendingScreenModule from '@/shell/SessionPendingScreen';
 
 async function confirmDeletion() {
   await screen.findByText('What stays');
-  await press('Delete account');
-  await press('Delete');
+  await pressControl('Delete account');
+  await pressControl('Delete');
 }
 
 async function launchWithoutHome() {
@@ -35,7 +35,7 @@ async function launchWithoutHome() {
   const phone = createPhone();
   await phone.launch();
   await phone.signIn(resident);
-  await press('Your account');
+  await pressControl('Your account');
   return { resident, phone };
 }
 
@@ -43,11 +43,11 @@ describe('the profile', () => {
   test('saves an edited name and shows it in Settings', async () => {
     const resident = await createResidentWithHome();
     await launchAs(resident);
-    await press('Settings', 'tab');
+    await pressControl('Settings', 'tab');
 
-    await press('Edit name');
+    await pressControl('Edit name');
     await typeInto('Display name', '  มะลิ   ศรีสุข 🌼 ');
-    await press('Save');
+    await pressControl('Save');
 
     await screen.findByRole('heading', { name: 'Settings' });
     expect(screen.getByText('มะลิ ศรีสุข 🌼')).toBeOnTheScreen();
@@ -57,10 +57,10 @@ describe('the profile', () => {
   test('keeps the chosen language and appearance after a restart', async () => {
     const { phone } = await launchWithoutHome();
 
-    await press(/Appearance/);
-    await press('Dark', 'radio');
-    await press(/Language/);
-    await press('ไทย', 'radio');
+    await pressControl(/Appearance/);
+    await pressControl('Dark', 'radio');
+    await pressControl(/Language/);
+    await pressControl('ไทย', 'radio');
     await phone.waitForStoredText('\\"locale\\":\\"th\\"');
     await phone.launch('chaikha://account');
 
@@ -77,8 +77,8 @@ describe('devices', () => {
     await openLink('chaikha://devices');
     injectFault('signOutDevice', 'drop_request');
 
-    await press('Sign out iPad Air');
-    await press('Sign out');
+    await pressControl('Sign out iPad Air');
+    await pressControl('Sign out');
 
     expect(await screen.findByText(/couldn’t reach/)).toBeOnTheScreen();
     expect(await getDocument(`sessions/${resident.sessionId}`)).not.toBeNull();
@@ -95,7 +95,7 @@ describe('devices', () => {
     // Writes are sent in order, so a lastSeen write would have committed before this one.
     await openLink('chaikha://edit-name');
     await typeInto('Display name', 'Mali');
-    await press('Save');
+    await pressControl('Save');
     await screen.findByText('Your name has been saved');
     expect((await getDocument(devicePath)).lastSeen.toMillis()).toBe(0);
     setPhoneClock(Date.now() + 15 * MINUTE_MS);
@@ -109,9 +109,9 @@ describe('a user without a home', () => {
   test('can sign out', async () => {
     await launchWithoutHome();
 
-    await press('Sign out');
+    await pressControl('Sign out');
     await screen.findByText('Sign out of Chaikha?');
-    await press('Sign out');
+    await pressControl('Sign out');
 
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
@@ -119,7 +119,7 @@ describe('a user without a home', () => {
   test('can delete the account, and start an empty one with the same address', async () => {
     const { resident, phone } = await launchWithoutHome();
 
-    await press('Delete account');
+    await pressControl('Delete account');
     await confirmDeletion();
     await screen.findByText('Your account has been deleted.');
     await phone.signIn(resident);
@@ -137,7 +137,7 @@ describe('account deletion', () => {
     await openLink('chaikha://delete-account');
 
     expect(await screen.findByRole('checkbox')).not.toBeChecked();
-    await press(/Also erase what I wrote/, 'checkbox');
+    await pressControl(/Also erase what I wrote/, 'checkbox');
     await confirmDeletion();
 
     await waitForDeletion(postPath);

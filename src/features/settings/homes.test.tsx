@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createEstate, createResidentWithHome, getDocument, joinHome, office } from '@tests/support';
-import { injectFault, launchAs, openLink, type Phone, press, typeInto } from '@tests/support/phone';
+import { injectFault, launchAs, openLink, type Phone, pressControl, typeInto } from '@tests/support/phone';
 
 /** The first home, A-1203, is the selected one. */
 async function createResidentWithTwoHomes() {
@@ -10,8 +10,8 @@ async function createResidentWithTwoHomes() {
 }
 
 async function leaveOpenHome() {
-  await press('Leave this home');
-  await press('Leave');
+  await pressControl('Leave this home');
+  await pressControl('Leave');
 }
 
 const getStoredText = (phone: Phone) => [...phone.storage.items.values()].join();
@@ -20,9 +20,9 @@ describe('leaving', () => {
   test('a home that is not selected returns to My homes, also when the response is lost', async () => {
     const { resident, secondHome } = await createResidentWithTwoHomes();
     await launchAs(resident);
-    await press('Settings', 'tab');
-    await press('2 homes');
-    await press(/Baan Chan/);
+    await pressControl('Settings', 'tab');
+    await pressControl('2 homes');
+    await pressControl(/Baan Chan/);
     injectFault('deleteMembership', 'drop_response');
 
     await leaveOpenHome();
@@ -110,7 +110,7 @@ describe('when the office ends a membership', () => {
 
     await office.endMembership({ membershipId: resident.membershipId });
     await waitFor(() => expect(getStoredText(phone)).not.toContain(resident.membershipId));
-    await press('Back');
+    await pressControl('Back');
 
     expect(await screen.findByText('Enter your invitation code')).toBeOnTheScreen();
   });
@@ -123,7 +123,7 @@ describe('people in this home', () => {
     await launchAs(resident);
     await openLink(`chaikha://homes/${secondHome.membershipId}`);
 
-    await press('Ask to remove Anan S.');
+    await pressControl('Ask to remove Anan S.');
 
     expect(await screen.findByDisplayValue(/^Please remove Anan S\. from 88\/12\./)).toBeOnTheScreen();
     expect(screen.getByText('Baan Chan · 88/12')).toBeOnTheScreen();
@@ -136,7 +136,7 @@ describe('people in this home', () => {
     injectFault('listHomeMembers', 'drop_request');
     await openLink(`chaikha://homes/${resident.membershipId}`);
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByText('Mali S. (you)')).toBeOnTheScreen();
     expect(screen.getByText('Anan S.')).toBeOnTheScreen();

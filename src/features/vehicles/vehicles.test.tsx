@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { PAGE_SIZE } from '@/api';
 import { createDocuments, createResidentWithHome, office, PHOTO_BASE64 } from '@tests/support';
-import { getDeliveredCount, launchAs, openLink, press, scrollListTo } from '@tests/support/phone';
+import { getDeliveredCount, launchAs, openLink, pressControl, scrollListTo } from '@tests/support/phone';
 
 const createResidentWithHistory = () => createResidentWithHome({ moveInAt: Date.now() - 7 * DAY_MS });
 
@@ -16,7 +16,7 @@ test('visits are listed newest first under their Bangkok day', async () => {
   ]);
   await launchAs(resident);
 
-  await press('Vehicles');
+  await pressControl('Vehicles');
 
   await screen.findByText('กข 1');
   const texts = screen.getAllByText(/ 2024$|^กข/).map(({ props }) => props.children);
@@ -28,8 +28,8 @@ test('an open visit shows its photo, and its exit as soon as the gate logs it', 
   const entryAt = Date.now() - 90 * MINUTE_MS;
   const { id } = await office.logVehicleEntry({ unitId: resident.unitId, entryAt, photos: [PHOTO_BASE64] });
   await launchAs(resident);
-  await press('Vehicles');
-  await press(/Still inside/);
+  await pressControl('Vehicles');
+  await pressControl(/Still inside/);
   await screen.findByTestId('media-image');
 
   await office.logVehicleExit({ visitId: id, exitAt: entryAt + 77 * MINUTE_MS });
@@ -49,7 +49,7 @@ test('the list reads one page, and the next one at its end', async () => {
   );
   await launchAs(resident);
 
-  await press('Vehicles');
+  await pressControl('Vehicles');
   await screen.findByText('กข 0');
   expect(getDeliveredCount('vehicleVisits')).toBe(PAGE_SIZE);
 
@@ -62,7 +62,7 @@ test("a new occupant sees the previous one's visit neither in the list nor by li
   const { id } = await office.logVehicleEntry({ unitId: resident.unitId, entryAt: Date.now() - DAY_MS });
   await launchAs(resident);
 
-  await press('Vehicles');
+  await pressControl('Vehicles');
   expect(await screen.findByText('No visitor vehicles yet')).toBeOnTheScreen();
 
   await openLink(`chaikha://vehicles/${id}`);

@@ -1,6 +1,6 @@
-import { press } from './actions';
+import { pressControl } from './actions';
 
 /** Taps `pin` on the keypad. */
 export async function enterPin(pin: string) {
-  for (const digit of pin) await press(digit);
+  for (const digit of pin) await pressControl(digit);
 }

@@ -9,7 +9,7 @@ import {
   SLIP_PNG,
   updateDocument,
 } from '@tests/support';
-import { getDeliveredCount, launchAs, press } from '@tests/support/phone';
+import { getDeliveredCount, launchAs, pressControl } from '@tests/support/phone';
 import { screen, waitFor } from '@testing-library/react-native';
 import { anyId, billPayment } from 'promptparse/validate';
 import { NativeModules } from 'react-native';
@@ -37,7 +37,7 @@ async function createHome(totals: number[], paymentAccount: PaymentAccount = PRO
 
 async function openPay(resident: { email: string }) {
   const phone = await launchAs(resident);
-  await press('Pay');
+  await pressControl('Pay');
   await screen.findByRole('button', { name: /I’ve paid/ });
   return phone;
 }
@@ -58,14 +58,14 @@ test('from Home, paying and reporting takes six taps and no typing', async () =>
   const { resident } = await createHome([1500, 242.5]);
   await launchAs(resident);
 
-  await press('Pay');
-  await press('Save QR');
+  await pressControl('Pay');
+  await pressControl('Save QR');
   await screen.findByText('QR saved to your gallery');
-  await press(/I’ve paid/);
-  await press(/Attach slip/);
-  await press('Choose from gallery');
+  await pressControl(/I’ve paid/);
+  await pressControl(/Attach slip/);
+  await pressControl('Choose from gallery');
   await screen.findByText('Slip attached');
-  await press('Submit ฿1,742.50');
+  await pressControl('Submit ฿1,742.50');
 
   await screen.findByText('Submitted');
   expect(await listDocuments('paymentReports', { unitId: resident.unitId })).toMatchObject([
@@ -80,7 +80,7 @@ test('the QR is for what remains on the ticked invoices, without the pending one
   await openPay(resident);
   expect(anyId(getQrPayload())).toEqual({ type: 'NATID', target: '0000000000000', amount: 1800.25 });
 
-  await press(/March 2026/, 'checkbox');
+  await pressControl(/March 2026/, 'checkbox');
 
   expect(anyId(getQrPayload())?.amount).toBe(1500.25);
   expect(screen.getByText(/฿1,500.00 is awaiting verification, so it isn’t included/)).toBeOnTheScreen();
@@ -89,11 +89,11 @@ test('the QR is for what remains on the ticked invoices, without the pending one
 test('Pay on an invoice ticks only that invoice', async () => {
   const { resident } = await createHome([1500, 300]);
   await launchAs(resident);
-  await press('Bills', 'tab');
-  await press(/February 2026/);
+  await pressControl('Bills', 'tab');
+  await pressControl(/February 2026/);
   await screen.findByText('Details');
 
-  await press('Pay');
+  await pressControl('Pay');
 
   expect(await screen.findByRole('img', { name: /PromptPay QR for ฿300.00/ })).toBeOnTheScreen();
 });
@@ -110,7 +110,7 @@ test('an old rejection behind many newer ones leaves its invoice unticked and of
   expect(anyId(getQrPayload())?.amount).toBe(300);
   expect(getDeliveredCount('paymentReports')).toBe(1);
 
-  await press('Resubmit');
+  await pressControl('Resubmit');
   expect(await screen.findByRole('button', { name: 'Submit ฿1,500.00' })).toBeOnTheScreen();
 });
 
@@ -128,12 +128,12 @@ test('a rejection is found among more payable invoices than one filter can name'
 test('the saved QR’s amount is prefilled although the invoice has changed since', async () => {
   const { resident, invoiceIds } = await createHome([1500]);
   await openPay(resident);
-  await press('Save QR');
+  await pressControl('Save QR');
   await screen.findByText('QR saved to your gallery');
 
   await office.editInvoice({ invoiceId: invoiceIds[0]!, total: 1800 });
   await screen.findByText(/changed since you saved the QR for ฿1,500.00/);
-  await press(/I’ve paid/);
+  await pressControl(/I’ve paid/);
 
   expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('1,500.00');
 });
@@ -141,7 +141,7 @@ test('the saved QR’s amount is prefilled although the invoice has changed sinc
 test('Share hands the QR to the share sheet as a PNG', async () => {
   const phone = await openPay((await createHome([1500])).resident);
 
-  await press('Share');
+  await pressControl('Share');
 
   const name = 'PromptPay-1500.00-THB.png';
   await waitFor(() =>
@@ -154,9 +154,9 @@ test('a denied gallery permission is explained, with a link to Settings', async 
   const phone = await openPay((await createHome([1500])).resident);
   phone.fileExporter.saveToGallery.mockResolvedValue('permission_denied');
 
-  await press('Save QR');
+  await pressControl('Save QR');
   await screen.findByText('Allow saving to your gallery');
-  await press('Open Settings');
+  await pressControl('Open Settings');
 
   expect(phone.system.openSettings).toHaveBeenCalled();
 });
@@ -164,7 +164,7 @@ test('a denied gallery permission is explained, with a link to Settings', async 
 test('a bank-only account has no QR, and Copy copies its digits', async () => {
   const phone = await openPay((await createHome([1500], BANK_ACCOUNT)).resident);
 
-  await press('Copy account number');
+  await pressControl('Copy account number');
 
   expect(await screen.findByText('Account number copied')).toBeOnTheScreen();
   expect(phone.system.copyText).toHaveBeenCalledWith('0000000000');
@@ -190,7 +190,7 @@ test('going offline hides the QR and disables Pay', async () => {
 
   await screen.findByText('Go online to pay');
   expect(screen.UNSAFE_queryByType(QRCode)).toBeNull();
-  await press('Back');
+  await pressControl('Back');
   expect(await screen.findByRole('button', { name: 'Pay' })).toBeDisabled();
 });
 
@@ -201,7 +201,7 @@ test('Pay disappears when the office removes its account', async () => {
   await office.updateProject({ projectId: resident.projectId, paymentAccount: null });
 
   await screen.findByText('No payment details yet');
-  await press('Back');
+  await pressControl('Back');
   expect(await screen.findByRole('button', { name: 'Report payment' })).toBeEnabled();
   expect(screen.queryByRole('button', { name: 'Pay' })).toBeNull();
 });

@@ -13,7 +13,7 @@ import {
   injectFault,
   launchAs,
   openLink,
-  press,
+  pressControl,
   pressHardwareBack,
   requestedUrls,
   typeInto,
@@ -30,14 +30,14 @@ async function openForm(totals = [1500]) {
     ),
   );
   const phone = await launchAs(resident);
-  await press('Report payment');
+  await pressControl('Report payment');
   await screen.findByLabelText(AMOUNT_LABEL);
   return { resident, phone, invoiceIds: invoices.map(({ id }) => id) };
 }
 
 async function attachSlip() {
-  await press(/Attach slip/);
-  await press('Choose from gallery');
+  await pressControl(/Attach slip/);
+  await pressControl('Choose from gallery');
   await screen.findByText('Slip attached');
 }
 
@@ -56,9 +56,9 @@ describe('input', () => {
     const { resident, invoiceIds } = await openForm([1500, 0.1, 0.2]);
     expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('1,500.30');
 
-    await press(/January 2026/, 'checkbox');
+    await pressControl(/January 2026/, 'checkbox');
     await attachSlip();
-    await press('Submit ฿0.30');
+    await pressControl('Submit ฿0.30');
 
     const [report] = await waitForReports(resident);
     expect(report.amount).toBe(0.3);
@@ -79,7 +79,7 @@ describe('input', () => {
     await openForm();
     await typeInto(AMOUNT_LABEL, '1.234');
 
-    await press('Submit');
+    await pressControl('Submit');
     expect(await screen.findByText(/at most two decimals/)).toBeOnTheScreen();
     expect(screen.getByText('Attach the transfer slip.')).toBeOnTheScreen();
 
@@ -91,12 +91,12 @@ describe('input', () => {
 
   test('the date picker offers the last 90 days, and a later date is refused', async () => {
     await openForm();
-    await press(/^Date,/);
+    await pressControl(/^Date,/);
     const picker = screen.getByTestId('date-time-picker');
     expect(getDateKey(picker.props.minimum + 90 * DAY_MS)).toBe(getDateKey(picker.props.maximum));
 
     fireEvent(picker, 'confirm', picker.props.maximum + 2 * DAY_MS);
-    await press(/^Submit/);
+    await pressControl(/^Submit/);
 
     expect(await screen.findByText('The transfer time can’t be in the future.')).toBeOnTheScreen();
   });
@@ -105,10 +105,10 @@ describe('input', () => {
     const { phone } = await openForm();
     phone.photoPicker.pick.mockResolvedValue('permission_denied');
 
-    await press(/Attach slip/);
-    await press('Take a photo');
+    await pressControl(/Attach slip/);
+    await pressControl('Take a photo');
     await screen.findByText('Allow the camera');
-    await press('Open Settings');
+    await pressControl('Open Settings');
 
     expect(phone.system.openSettings).toHaveBeenCalled();
   });
@@ -130,7 +130,7 @@ describe('changes by others', () => {
 
     await office.deleteInvoice({ invoiceId: invoiceIds[1]! });
     await screen.findByText(/no longer in this report/);
-    await press('Submit ฿1,700.00');
+    await pressControl('Submit ฿1,700.00');
 
     expect(await waitForReports(resident)).toMatchObject([{ invoiceIds: [invoiceIds[0]] }]);
   });
@@ -142,7 +142,7 @@ describe('transport faults', () => {
     await attachSlip();
     injectFault('kind=slip', 'drop_request', Infinity);
 
-    await press(/^Submit/);
+    await pressControl(/^Submit/);
 
     expect(await screen.findByText(/The photo didn’t upload/)).toBeOnTheScreen();
     expect(requestedUrls.filter((url) => url.includes('kind=slip'))).toHaveLength(3);
@@ -158,10 +158,10 @@ describe('transport faults', () => {
     await attachSlip();
     injectFault('submitPaymentReport', fault);
 
-    await press(/^Submit/);
+    await pressControl(/^Submit/);
     await screen.findByText(expectedMessage, {}, { timeout: 60_000 });
     expectFormKept('1200');
-    await press(/^Submit/);
+    await pressControl(/^Submit/);
 
     expect(await waitForReports(resident)).toMatchObject([{ amount: 1200 }]);
   });
@@ -171,7 +171,7 @@ describe('transport faults', () => {
     await attachSlip();
     injectFault('submitPaymentReport', 'drop_response');
 
-    await press(/^Submit/);
+    await pressControl(/^Submit/);
 
     expect(await waitForReports(resident)).toHaveLength(1);
   });
@@ -185,7 +185,7 @@ describe('drafts', () => {
     await phone.waitForStoredText('1234.56');
 
     await phone.launch();
-    await press(/Finish your payment report/);
+    await pressControl(/Finish your payment report/);
 
     await screen.findByText(/that you started earlier/);
     expectFormKept('1234.56');
@@ -194,13 +194,13 @@ describe('drafts', () => {
   test('a photo taken while Android killed the app is attached to the form', async () => {
     const { phone } = await openForm();
     phone.photoPicker.pick.mockReturnValue(new Promise(() => {}));
-    await press(/Attach slip/);
-    await press('Take a photo');
+    await pressControl(/Attach slip/);
+    await pressControl('Take a photo');
     await phone.waitForStoredText('amountText');
 
     phone.photoPicker.recoverInterruptedPick.mockResolvedValueOnce([createPickedPhoto()]);
     await phone.launch();
-    await press(/Finish your payment report/);
+    await pressControl(/Finish your payment report/);
 
     expect(await screen.findByText('Slip attached')).toBeOnTheScreen();
   });
@@ -210,9 +210,9 @@ describe('drafts', () => {
     await typeInto(AMOUNT_LABEL, '1234.56');
     await phone.waitForStoredText('1234.56');
     await phone.launch();
-    await press('Report payment');
+    await pressControl('Report payment');
 
-    await press('Start over');
+    await pressControl('Start over');
 
     expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('1,500.00');
   });
@@ -227,7 +227,7 @@ describe('drafts', () => {
     await openLink(`chaikha://report-payment?invoiceIds=${invoiceIds[0]}&amount=1400.00`);
     expect(await screen.findByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('1400.00');
 
-    await press('Continue');
+    await pressControl('Continue');
     expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('1234.56');
   });
 
@@ -235,13 +235,13 @@ describe('drafts', () => {
     await openForm();
     await typeInto(AMOUNT_LABEL, '900');
 
-    await press('Back');
-    await press('Keep editing');
+    await pressControl('Back');
+    await pressControl('Keep editing');
     expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('900');
 
     pressHardwareBack();
-    await press('Discard');
-    await press('Report payment');
+    await pressControl('Discard');
+    await pressControl('Report payment');
     expect(await screen.findByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('1,500.00');
   });
 });
@@ -255,12 +255,12 @@ test('Resubmit sends a new report with the rejected one’s invoices, amount and
   const { transferAt } = (await getDocument(`paymentReports/${reportId}`))!;
   await launchAs(resident);
 
-  await press('Bills', 'tab');
-  await press(/1 needs your attention/);
-  await press(/Rejected/);
-  await press('Resubmit');
+  await pressControl('Bills', 'tab');
+  await pressControl(/1 needs your attention/);
+  await pressControl(/Rejected/);
+  await pressControl('Resubmit');
   await attachSlip();
-  await press('Submit ฿1,400.00');
+  await pressControl('Submit ฿1,400.00');
 
   expect(await waitForReports(resident)).toContainEqual(
     expect.objectContaining({ previousReportId: reportId, invoiceIds: [invoice.id], amount: 1400, transferAt }),
@@ -270,16 +270,16 @@ test('Resubmit sends a new report with the rejected one’s invoices, amount and
 test('a slip that the home has already sent is submitted only after confirmation', async () => {
   const { resident, phone, invoiceIds } = await openForm([1500, 200]);
   const content = createSlipJpeg();
-  await press(/January 2026/, 'checkbox');
+  await pressControl(/January 2026/, 'checkbox');
   const slipKey = await resident.uploadMedia({ kind: 'slip', membershipId: resident.membershipId, content });
   await reportPayment(resident, { invoiceIds: [invoiceIds[0]!], slipKey });
   phone.photoPicker.pick.mockResolvedValue([createPickedPhoto(content)]);
   await attachSlip();
 
-  await press(/^Submit/);
+  await pressControl(/^Submit/);
   await screen.findByText('Send this slip again?');
   expect(await listDocuments('paymentReports', { unitId: resident.unitId })).toHaveLength(1);
-  await press('Send anyway');
+  await pressControl('Send anyway');
 
   await screen.findAllByText('Submitted');
   expect(await listDocuments('paymentReports', { unitId: resident.unitId })).toHaveLength(2);

@@ -17,7 +17,7 @@ import {
   launchAs,
   openLink,
   type Phone,
-  press,
+  pressControl,
   requestedUrls,
   typeInto,
   waitForAbsence,
@@ -26,20 +26,20 @@ import {
 async function openOfficeChat() {
   const resident = await createResidentWithHome();
   const phone = await launchAs(resident);
-  await press('Office chat');
+  await pressControl('Office chat');
   await screen.findByText('No messages yet');
   return { resident, phone, chatId: getOfficeChatId(resident.membershipId) };
 }
 
 async function sendText(text: string) {
   await typeInto('Message', text);
-  await press('Send');
+  await pressControl('Send');
   await screen.findByText(text);
 }
 
 async function attachPhoto() {
-  await press('Add photos');
-  await press('Choose from gallery');
+  await pressControl('Add photos');
+  await pressControl('Choose from gallery');
   await screen.findByRole('button', { name: 'Remove photo 1' });
 }
 
@@ -81,10 +81,10 @@ test('a restart while sending delivers each message once, in order, to its own h
   const liftReadFault = injectFault(':batchGet', 'drop_request', Infinity);
   await sendText('First');
   await sendText('Second');
-  await press('Back');
-  await press(/Switch home/);
-  await press(/Z-9/, 'radio');
-  await press('Office chat');
+  await pressControl('Back');
+  await pressControl(/Switch home/);
+  await pressControl(/Z-9/, 'radio');
+  await pressControl('Office chat');
   await sendText('Other home');
   await waitForStoredOutbox(phone, 3);
   liftReadFault();
@@ -166,7 +166,7 @@ describe('a refused message', () => {
     await waitForMessages(chatId, 1);
 
     await liftQuota();
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(getTexts(await waitForMessages(chatId, 2))).toEqual(['Text only', 'With a photo']);
   });
@@ -174,9 +174,9 @@ describe('a refused message', () => {
   test('is removed by Delete after a confirmation', async () => {
     await sendRefusedMessage();
 
-    await press('Delete');
+    await pressControl('Delete');
     await screen.findByText('Delete this message?');
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
   });
