@@ -15,14 +15,17 @@ const sharedColors = {
   accent: '#FACC15',
   badge: '#D92D20',
   destructive: '#B3261E',
-  offlineBanner: '#3A4252',
+  /** The fill of the Offline banner and of toasts. */
+  inverse: '#3A4252',
+  onInverseSuccess: '#6FDB96',
+  onInverseError: '#FFB4AB',
   fieldBorder: '#838EA1',
   backdrop: 'rgba(8, 12, 22, 0.6)',
   /** Surfaces that stay white in the dark theme: QR codes, the logo and the pills on the hero. */
-  paper: '#FFFFFF',
-  onPaper: '#1B2230',
-  onPaperMuted: '#5D6675',
-  onPaperLink: '#0851C5',
+  white: '#FFFFFF',
+  onWhite: '#1B2230',
+  onWhiteMuted: '#5D6675',
+  onWhiteLink: '#0851C5',
   black: '#000000',
   transparent: 'transparent',
 };

@@ -11,9 +11,10 @@ const TEXT_PAIRS = [
     ['text', background],
   ]),
   ...['primary', 'destructive', 'badge'].map((fill) => ['onPrimary', fill]),
-  ...['header', 'heroMiddle', 'heroBottom', 'offlineBanner'].map((fill) => ['onHeader', fill]),
+  ...['header', 'heroMiddle', 'heroBottom', 'inverse'].map((fill) => ['onHeader', fill]),
   ...['onHeaderMuted', 'onHeaderWarning'].flatMap((name) => ['header', 'heroMiddle'].map((fill) => [name, fill])),
-  ...['onPaper', 'onPaperMuted', 'onPaperLink'].map((name) => [name, 'paper']),
+  ...['onWhite', 'onWhiteMuted', 'onWhiteLink'].map((name) => [name, 'white']),
+  ...['onInverseSuccess', 'onInverseError'].map((name) => [name, 'inverse']),
   ['header', 'accent'],
 ];
 

@@ -8,7 +8,7 @@ export function Logo({ size }: { size: number }) {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 84 84">
-        <Rect width={84} height={84} rx={22} fill={colors.paper} />
+        <Rect width={84} height={84} rx={22} fill={colors.white} />
         <Path
           d="M13 44C27 42 37 32 42 20C47 32 57 42 71 44"
           fill="none"

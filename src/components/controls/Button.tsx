@@ -14,7 +14,7 @@ const VARIANTS = {
   destructive: { background: 'destructive', foreground: 'onPrimary' },
   text: { background: 'transparent', foreground: 'link' },
   destructiveText: { background: 'transparent', foreground: 'error' },
-  onHero: { background: 'paper', foreground: 'onPaperLink' },
+  onHero: { background: 'white', foreground: 'onWhiteLink' },
   onHeroText: { background: 'transparent', foreground: 'onHeader' },
 } as const satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 

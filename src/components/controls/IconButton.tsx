@@ -12,7 +12,7 @@ const VARIANTS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
   accent: { background: 'accent', foreground: 'header' },
   onHeader: { background: 'headerControl', foreground: 'onHeader' },
-  onPaper: { background: 'transparent', foreground: 'onPaper' },
+  onWhite: { background: 'transparent', foreground: 'onWhite' },
 } as const satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 
 interface IconButtonProps {

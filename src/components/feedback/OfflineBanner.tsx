@@ -41,6 +41,6 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     columnGap: 6,
     padding: spacing.sm,
-    backgroundColor: colors.offlineBanner,
+    backgroundColor: colors.inverse,
   },
 }));

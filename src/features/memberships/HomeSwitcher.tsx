@@ -26,7 +26,7 @@ export function HomeSwitcher({ variant, HomeSummary }: HomeSwitcherProps) {
   const isPill = variant === 'pill';
   const textProps = {
     variant: isPill ? 'bodyStrong' : 'caption',
-    color: isPill ? 'onPaper' : 'onHeaderMuted',
+    color: isPill ? 'onWhite' : 'onHeaderMuted',
     numberOfLines: 1,
     maxFontSizeMultiplier: 1.4,
   } as const;
@@ -88,7 +88,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  pill: { paddingHorizontal: 14, borderRadius: radius.full, backgroundColor: colors.paper },
+  pill: { paddingHorizontal: 14, borderRadius: radius.full, backgroundColor: colors.white },
   subtitle: { marginVertical: -spacing.md },
   projectName: { flexShrink: 1 },
   unitLabel: { flexShrink: 0, maxWidth: 140 },

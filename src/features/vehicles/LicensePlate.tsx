@@ -13,7 +13,7 @@ export function LicensePlate({ plate, isLarge = false }: { plate: string; isLarg
       <AppText
         selectable={isLarge}
         variant={isLarge ? 'amount' : 'section'}
-        color="onPaper"
+        color="onWhite"
         align="center"
         numberOfLines={isLarge ? undefined : 2}
         maxFontSizeMultiplier={1.4}
@@ -29,9 +29,9 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: spacing.sm,
     paddingVertical: 7,
     borderWidth: 2,
-    borderColor: colors.onPaper,
+    borderColor: colors.onWhite,
     borderRadius: 8,
-    backgroundColor: colors.paper,
+    backgroundColor: colors.white,
   },
   largePlate: { maxWidth: '100%', paddingHorizontal: spacing.xl, paddingVertical: spacing.md, borderWidth: 3 },
 }));

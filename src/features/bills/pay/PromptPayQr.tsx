@@ -78,7 +78,7 @@ export function PromptPayQr({ payee, payeeName, amountSatang, onExport }: Prompt
           size={DISPLAY_SIZE}
           quietZone={QUIET_ZONE}
           color={colors.black}
-          backgroundColor={colors.paper}
+          backgroundColor={colors.white}
           getRef={(svg) => void (svgRef.current = svg)}
         />
       </View>

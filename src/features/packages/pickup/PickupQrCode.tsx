@@ -13,7 +13,7 @@ const MAX_HEIGHT_FRACTION = 0.5;
 
 export function PickupQrCode({ pickupToken }: { pickupToken: string }) {
   const { t } = useTranslation();
-  const { paper, black } = useColors();
+  const { white, black } = useColors();
   const { width, height } = useWindowDimensions();
   useMaximumBrightness();
 
@@ -33,7 +33,7 @@ export function PickupQrCode({ pickupToken }: { pickupToken: string }) {
         ecl="M"
         size={moduleSize * SYMBOL_MODULE_COUNT}
         color={black}
-        backgroundColor={paper}
+        backgroundColor={white}
       />
     </View>
   );

@@ -39,7 +39,7 @@ export function PickupScreen() {
       <SafeAreaView style={styles.screen}>
         <OfflineBanner updatedAt={query.updatedAt} />
         <View style={styles.closeButton}>
-          <IconButton icon="close" variant="onPaper" accessibilityLabel={t('common.close')} onPress={goBack} />
+          <IconButton icon="close" variant="onWhite" accessibilityLabel={t('common.close')} onPress={goBack} />
         </View>
         <QueryContent query={query} skeleton={<PickupSkeleton />}>
           {(parcel) => (
@@ -56,7 +56,7 @@ export function PickupScreen() {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: lightColors.paper },
+  screen: { flex: 1, backgroundColor: lightColors.white },
   closeButton: {
     alignSelf: 'flex-start',
     marginTop: spacing.sm,
