@@ -40,8 +40,6 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
-export const sessionSchema = z.object({ id: z.string(), userId: z.string(), deviceId: z.string() });
-
 export const deviceSchema = z.object({
   id: z.string(),
   userId: z.string(),

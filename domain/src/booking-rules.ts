@@ -30,7 +30,7 @@ export function getLastBookableDateKey(facility: Facility, currentTime: Date): s
   return addDays(getDateKey(currentTime), facility.maxAdvanceDays);
 }
 
-/** True for the statuses that keep other units out of the booking's interval. */
+/** True for the statuses with which a booking makes its interval unavailable. */
 export function isSlotHeld(booking: Pick<Booking, 'status'>): boolean {
   return ACTIVE_BOOKING_STATUSES.some((status) => status === booking.status);
 }

@@ -37,7 +37,6 @@ export const facilityAvailabilitySchema = z.object({
   projectId: z.string(),
   busyIntervals: z.array(z.object({ start: timestampSchema, end: timestampSchema })),
 });
-export type FacilityAvailability = z.infer<typeof facilityAvailabilitySchema>;
 
 export function getFacilityAvailabilityId(facilityId: string, dateKey: string): string {
   return `${facilityId}_${dateKey}`;

@@ -19,17 +19,17 @@ export type Instant = Date | number;
 
 // A UTC value shifted by the fixed offset. dayjs's utcOffset() goes through the host's zone and is wrong by an hour
 // around that zone's daylight-saving changes.
-function getBangkokClock(time: Instant): Dayjs {
+function shiftToBangkokTime(time: Instant): Dayjs {
   return dayjs.utc(time).add(BANGKOK_OFFSET_MINUTES, 'minute');
 }
 
 /** Returns the Bangkok calendar date of `time` as `YYYY-MM-DD`. */
 export function getDateKey(time: Instant): string {
-  return getBangkokClock(time).format('YYYY-MM-DD');
+  return shiftToBangkokTime(time).format('YYYY-MM-DD');
 }
 
 export function getBangkokHour(time: Instant): number {
-  return getBangkokClock(time).hour();
+  return shiftToBangkokTime(time).hour();
 }
 
 /** Returns the epoch milliseconds of `clockTime` (`HH:mm`, up to `24:00`) on `dateKey` in Bangkok. */
@@ -54,13 +54,13 @@ export function addMonths(period: string, monthCount: number): string {
 
 /** Formats with a dayjs `template` in Bangkok time. In Thai, `YYYY` is the Buddhist year. */
 export function formatBangkokTime(time: Instant, locale: Locale, template: string): string {
-  return getBangkokClock(time)
+  return shiftToBangkokTime(time)
     .locale(locale)
     .format(locale === 'th' ? template.replace('YYYY', 'BBBB') : template);
 }
 
 export function formatClockTime(time: Instant): string {
-  return getBangkokClock(time).format('HH:mm');
+  return shiftToBangkokTime(time).format('HH:mm');
 }
 
 export function formatFullDate(time: Instant, locale: Locale): string {

@@ -3,7 +3,7 @@ import './accounts-support/isolated-project';
 import { DAY_MS } from '@chaikha/domain';
 
 import { firestore } from '../../functions/src/core/database';
-import { cleanUpMembership } from '../../functions/src/memberships/leaving';
+import { cleanUpMembership } from '../../functions/src/memberships/deletion';
 import { createId } from '../support';
 
 const CURRENT_TIME = new Date();

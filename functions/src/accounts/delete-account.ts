@@ -4,7 +4,7 @@ import { getAddressRecords } from '../auth/address-records';
 import type { CallContext } from '../core/callable';
 import { firestore } from '../core/database';
 
-/** Ends all access and frees the address at once. The job document's trigger does the part that has no size limit. */
+/** Deletes the access and address records in one transaction. The job document's trigger does the unbounded work. */
 export async function deleteAccount(
   { shouldDeleteContent }: CallableInput<'deleteAccount'>,
   { transaction, caller: { userId }, currentTime }: CallContext,

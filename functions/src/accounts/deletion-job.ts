@@ -6,9 +6,9 @@ import { deleteEachDocument, updateEachDocument, writeEachDocument } from '../co
 import type { BlobStore } from '../core/services';
 import { getUploadCounterReference } from '../media/upload';
 import { getInviteFailuresReference } from '../memberships/invite-codes';
-import { releaseUploads } from './uploads';
+import { anonymizeOrDeleteUploads } from './uploads';
 
-async function releaseContent(userId: string, shouldDeleteContent: boolean): Promise<void> {
+async function anonymizeOrDeleteContent(userId: string, shouldDeleteContent: boolean): Promise<void> {
   const contentQueries = [
     firestore.collection('comments').where('authorId', '==', userId),
     firestore.collection('posts').where('authorId', '==', userId),
@@ -27,7 +27,7 @@ async function releaseContent(userId: string, shouldDeleteContent: boolean): Pro
   });
 }
 
-async function releaseUnitRecords(userId: string, deletedAt: Date): Promise<void> {
+async function anonymizeUnitRecords(userId: string, deletedAt: Date): Promise<void> {
   await updateEachDocument(firestore.collection('paymentReports').where('userId', '==', userId), { userId: null });
   await updateEachDocument(firestore.collection('repairRequests').where('userId', '==', userId), { userId: null });
   await writeEachDocument(firestore.collection('bookings').where('userId', '==', userId), (transaction, booking) => {
@@ -44,16 +44,16 @@ async function deletePrivateRecords(userId: string): Promise<void> {
   await getInviteFailuresReference(userId).delete();
 }
 
-/** Each step selects what still names the user and the job document goes last, so a rerun resumes an interrupted job. */
+/** A rerun resumes an interrupted job: each step selects by `userId`, and the job document is deleted last. */
 export async function runDeletionJob(blobStore: BlobStore, userId: string): Promise<void> {
   const job = await firestore.doc(`accountDeletions/${userId}`).get();
   if (!job.exists) return;
   const shouldDeleteContent: boolean = job.get('shouldDeleteContent');
 
-  await releaseContent(userId, shouldDeleteContent);
-  await releaseUnitRecords(userId, job.get('createdAt').toDate());
+  await anonymizeOrDeleteContent(userId, shouldDeleteContent);
+  await anonymizeUnitRecords(userId, job.get('createdAt').toDate());
   await deletePrivateRecords(userId);
-  await releaseUploads(blobStore, userId, shouldDeleteContent);
+  await anonymizeOrDeleteUploads(blobStore, userId, shouldDeleteContent);
   await getAuth()
     .deleteUser(userId)
     .catch((error: { code?: unknown }) => {

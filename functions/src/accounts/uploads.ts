@@ -32,8 +32,12 @@ function getReferenceQuery(kind: ResidentMediaKind, media: QueryDocumentSnapshot
 }
 
 /** Keeps, without an owner, the uploads that a remaining document shows, and deletes the others. */
-export function releaseUploads(blobStore: BlobStore, userId: string, shouldDeleteContent: boolean): Promise<void> {
-  async function releaseUpload(media: QueryDocumentSnapshot) {
+export function anonymizeOrDeleteUploads(
+  blobStore: BlobStore,
+  userId: string,
+  shouldDeleteContent: boolean,
+): Promise<void> {
+  async function anonymizeOrDeleteUpload(media: QueryDocumentSnapshot) {
     const kind: ResidentMediaKind = media.get('kind');
     const canRemain = !shouldDeleteContent || UNIT_RECORD_KINDS.includes(kind);
     if (canRemain && !(await getReferenceQuery(kind, media).get()).empty) await media.ref.update({ ownerId: null });
@@ -41,6 +45,6 @@ export function releaseUploads(blobStore: BlobStore, userId: string, shouldDelet
   }
 
   return forEachPage(firestore.collection('media').where('ownerId', '==', userId), (uploads) =>
-    Promise.all(uploads.map(releaseUpload)),
+    Promise.all(uploads.map(anonymizeOrDeleteUpload)),
   );
 }

@@ -1,4 +1,4 @@
-import { defineSessionCallable, definePublicCallable } from '../core/callable';
+import { defineCallable, defineSessionCallable } from '../core/callable';
 import type { ServerServices } from '../core/services';
 import { getClientNetwork } from './client-network';
 import { signOutDevice } from './sessions';
@@ -6,12 +6,10 @@ import { requestSignInCode, verifySignInCode } from './sign-in-codes';
 
 export function createAuthFunctions(services: ServerServices) {
   return {
-    requestSignInCode: definePublicCallable('requestSignInCode', (input, { rawRequest }) =>
+    requestSignInCode: defineCallable('requestSignInCode', (input, { rawRequest }) =>
       requestSignInCode(services, { ...input, clientNetwork: getClientNetwork(rawRequest) }, new Date()),
     ),
-    verifySignInCode: definePublicCallable('verifySignInCode', (input) =>
-      verifySignInCode(services, input, new Date()),
-    ),
+    verifySignInCode: defineCallable('verifySignInCode', (input) => verifySignInCode(services, input, new Date())),
     signOutDevice: defineSessionCallable('signOutDevice', signOutDevice),
   };
 }

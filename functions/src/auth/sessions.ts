@@ -1,8 +1,8 @@
 import type { CallableInput, DeviceDescription, Locale } from '@chaikha/domain';
 import { getAuth } from 'firebase-admin/auth';
-import { type DocumentSnapshot, FieldValue, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
-import type { Caller } from '../core/access';
+import { type Caller, getSessionReference } from '../core/access';
 import type { CallContext } from '../core/callable';
 import { firestore } from '../core/database';
 import { computeHash } from '../core/hash';
@@ -11,10 +11,6 @@ import { getAddressRecords } from './address-records';
 
 export function getDeviceId(device: DeviceDescription): string {
   return computeHash(device.installationId);
-}
-
-export function getSessionReference(sessionId: string) {
-  return firestore.doc(`sessions/${sessionId}`);
 }
 
 /** Creates the account on the address's first sign-in, and ends the installation's previous session, whoever had it. */
@@ -58,11 +54,6 @@ export function createSessionToken({ userId, sessionId, deviceId }: Caller): Pro
   return getAuth().createCustomToken(userId, { sessionId, deviceId });
 }
 
-export function deleteDeviceAndSession(transaction: Transaction, device: DocumentSnapshot): void {
-  transaction.delete(getSessionReference(device.get('sessionId')));
-  transaction.delete(device.ref);
-}
-
 /** Succeeds for a device that is already gone, so that a retry is safe. */
 export async function signOutDevice(
   { deviceId }: CallableInput<'signOutDevice'>,
@@ -70,7 +61,9 @@ export async function signOutDevice(
 ): Promise<void> {
   const device = await transaction.get(firestore.doc(`devices/${deviceId}`));
   if (!device.exists) return;
-  if (device.get('userId') !== caller.userId)
+  if (device.get('userId') !== caller.userId) {
     throw createRefusal('not_owner', `Device ${deviceId} belongs to another user.`);
-  deleteDeviceAndSession(transaction, device);
+  }
+  transaction.delete(getSessionReference(device.get('sessionId')));
+  transaction.delete(device.ref);
 }

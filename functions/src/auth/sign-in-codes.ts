@@ -2,13 +2,13 @@ import { type CallableInput, type CallableOutput, MINUTE_MS, SIGN_IN_CODE_LENGTH
 import * as logger from 'firebase-functions/logger';
 import { randomInt } from 'node:crypto';
 
-import type { Caller } from '../core/access';
+import { type Caller, getSessionReference } from '../core/access';
 import { runRequestTransaction } from '../core/callable';
 import { computeKeyedHash } from '../core/hash';
 import { createRefusal } from '../core/refusal';
 import type { ServerServices } from '../core/services';
 import { getAddressRecords } from './address-records';
-import { createSession, createSessionToken, getDeviceId, getSessionReference } from './sessions';
+import { createSession, createSessionToken, getDeviceId } from './sessions';
 import { releaseCodeRequest, reserveCodeRequest } from './sign-in-limits';
 import { composeSignInMail } from './sign-in-mail';
 
@@ -56,10 +56,12 @@ export async function verifySignInCode(
 ): Promise<CallableOutput<'verifySignInCode'>> {
   const caller = await runRequestTransaction<Caller>(async (transaction) => {
     const code = await transaction.get(getAddressRecords(email).code);
-    if (!code.exists || code.get('expiresAt').toDate() <= currentTime)
+    if (!code.exists || code.get('expiresAt').toDate() <= currentTime) {
       throw createRefusal('sign_in_code_expired', 'The address has no current sign-in code.');
-    if (code.get('failureCount') >= MAX_ATTEMPT_COUNT)
+    }
+    if (code.get('failureCount') >= MAX_ATTEMPT_COUNT) {
       throw createRefusal('sign_in_attempts_exhausted', `The code has had ${MAX_ATTEMPT_COUNT} failed attempts.`);
+    }
 
     if (code.get('codeHash') !== computeCodeHash(services, email, signInCode)) {
       const failureCount = code.get('failureCount') + 1;

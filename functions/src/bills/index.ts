@@ -1,4 +1,4 @@
-import { definePublicCallable } from '../core/callable';
+import { defineCallable } from '../core/callable';
 import type { ServerServices } from '../core/services';
 import { defineDailyJob, defineWriteTrigger } from '../core/trigger';
 import { updateInvoiceStatuses } from './invoice-statuses';
@@ -8,7 +8,7 @@ import { submitPaymentReport } from './submit-report';
 export function createBillFunctions({ blobStore }: ServerServices) {
   return {
     // The handler checks the session in each of its two transactions.
-    submitPaymentReport: definePublicCallable('submitPaymentReport', (input, request) =>
+    submitPaymentReport: defineCallable('submitPaymentReport', (input, request) =>
       submitPaymentReport(blobStore, input, request),
     ),
     onPaymentReportWritten: defineWriteTrigger('paymentReports/{reportId}', handlePaymentReportChange),

@@ -1,7 +1,7 @@
 import { documentIdSchema, getDateKey, getInvoiceStatus, invoiceSchema } from '@chaikha/domain';
 
 import { firestore, parseSnapshot } from '../core/database';
-import { processEachDocument } from '../core/trigger';
+import { processEachDocument } from '../core/pages';
 import { applyReportDecision } from './report-decision';
 
 function markOverdueInvoices(currentTime: Date): Promise<void> {

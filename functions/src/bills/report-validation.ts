@@ -14,15 +14,16 @@ import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import { requireMembership } from '../core/access';
 import type { CallContext } from '../core/callable';
 import { firestore } from '../core/database';
+import { parseSnapshotOrSkip } from '../core/malformed-documents';
 import { createRefusal } from '../core/refusal';
-import { parseSnapshotOrSkip } from '../core/trigger';
+import { hasMatchingMedia } from '../media/media-record';
 
-type ReportInput = CallableInput<'submitPaymentReport'>;
+export type ReportInput = CallableInput<'submitPaymentReport'>;
 
 /** The form defaults to the phone's current time, and a phone's clock can be a few seconds ahead of the server's. */
 const MAX_CLOCK_SKEW_MS = 30_000;
 
-export interface ValidatedReport {
+interface ValidatedReport {
   projectId: string;
   /** Oldest due date first. */
   invoices: Invoice[];
@@ -32,7 +33,10 @@ export interface ValidatedReport {
 function validateAmount(amount: number): void {
   const satang = convertToSatang(amount);
   if (satang <= 0 || satang > MAX_AMOUNT_SATANG || convertToBaht(satang) !== amount) {
-    throw createRefusal('amount_invalid', `amount ${amount} is not a whole 1 to ${MAX_AMOUNT_SATANG} satang.`);
+    throw createRefusal(
+      'amount_invalid',
+      `amount ${amount} baht is not an integer of 1 to ${MAX_AMOUNT_SATANG} satang.`,
+    );
   }
 }
 
@@ -62,8 +66,7 @@ function validateInvoice(snapshot: DocumentSnapshot, unitId: string): Invoice {
 }
 
 async function validateSlip(transaction: Transaction, { slipKey, unitId }: ReportInput, userId: string) {
-  const slip = await transaction.get(firestore.doc(`media/${slipKey}`));
-  if (slip.get('ownerId') !== userId || slip.get('kind') !== 'slip' || slip.get('unitId') !== unitId) {
+  if (!(await hasMatchingMedia(transaction, slipKey, { ownerId: userId, kind: 'slip', unitId }))) {
     throw createRefusal('slip_invalid', `slipKey ${slipKey} is not a slip that the caller uploaded for ${unitId}.`);
   }
 }

@@ -2,7 +2,7 @@ import * as logger from 'firebase-functions/logger';
 
 import { computeHash } from '../core/hash';
 
-/** Checked against the image header before decoding. The app uploads at most 2,000 × 2,000 pixels. */
+/** Checked against the image header before decoding. The app uploads at most 3,000,000 pixels. */
 const MAX_INPUT_PIXEL_COUNT = 16_000_000;
 /** The larger size resolves the small QR of a photographed slip. Above it, jsQR spends many seconds on a noisy image. */
 const SCAN_SIDE_LENGTHS = [1000, 1400];

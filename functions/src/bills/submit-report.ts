@@ -1,17 +1,14 @@
-import type { CallableInput } from '@chaikha/domain';
+import type { CallableOutput } from '@chaikha/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { CallableRequest } from 'firebase-functions/https';
 
-import { requireSession } from '../core/access';
-import { type CallContext, runRequestTransaction } from '../core/callable';
+import { type CallContext, runSessionTransaction } from '../core/callable';
 import { firestore } from '../core/database';
 import { createRefusal } from '../core/refusal';
 import type { BlobStore } from '../core/services';
 import { findDuplicateReports } from './duplicate-slips';
-import { validateReport } from './report-validation';
+import { type ReportInput, validateReport } from './report-validation';
 import { getSlipFingerprint } from './slip-fingerprint';
-
-type ReportInput = CallableInput<'submitPaymentReport'>;
 
 async function createReport(input: ReportInput, fingerprint: string, context: CallContext): Promise<void> {
   const validatedReport = await validateReport(input, context);
@@ -58,19 +55,13 @@ export async function submitPaymentReport(
   blobStore: BlobStore,
   input: ReportInput,
   request: CallableRequest,
-): Promise<{ reportId: string }> {
-  const runSessionTransaction = <Result>(handler: (context: CallContext) => Promise<Result>) =>
-    runRequestTransaction(async (transaction) => {
-      const caller = await requireSession(transaction, request.auth?.token);
-      return handler({ transaction, caller, currentTime: new Date() });
-    });
-
-  const validatedReport = await runSessionTransaction((context) => validateReport(input, context));
+): Promise<CallableOutput<'submitPaymentReport'>> {
+  const validatedReport = await runSessionTransaction(request, (context) => validateReport(input, context));
   if (validatedReport) {
     const slipImage = await blobStore.read(input.slipKey);
     if (!slipImage) throw createRefusal('slip_invalid', `slipKey ${input.slipKey} has no content.`);
     const fingerprint = await getSlipFingerprint(slipImage);
-    await runSessionTransaction((context) => createReport(input, fingerprint, context));
+    await runSessionTransaction(request, (context) => createReport(input, fingerprint, context));
   }
   return { reportId: input.reportId };
 }

@@ -1,5 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import {
   addDays,
   bookingSchema,
@@ -10,9 +8,11 @@ import {
   isSlotHeld,
 } from '@chaikha/domain';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import { isDeepStrictEqual } from 'node:util';
 
 import { firestore } from '../core/database';
-import { type DocumentChange, parseSnapshotOrSkip } from '../core/trigger';
+import { parseSnapshotOrSkip } from '../core/malformed-documents';
+import type { DocumentChange } from '../core/trigger';
 import { notifyUnit } from '../notifications/inbox';
 import { type FacilityDay, rebuildAvailability } from './availability';
 

@@ -13,8 +13,8 @@ import {
 import { requireMembership } from '../core/access';
 import type { CallContext } from '../core/callable';
 import { firestore } from '../core/database';
+import { parseSnapshotOrSkip } from '../core/malformed-documents';
 import { createRefusal } from '../core/refusal';
-import { parseSnapshotOrSkip } from '../core/trigger';
 import { readBusyIntervals, writeAvailability } from './availability';
 
 async function readActiveBookingCount(

@@ -5,7 +5,7 @@ import { firestore } from '../core/database';
 import { deleteEachDocument } from '../core/pages';
 
 /** Filters by project because clients choose content ids, and messages in different rooms can share one. */
-function createReportsQuery(projectId: string, targetType: ContentType, targetId: string) {
+function getReportsQuery(projectId: string, targetType: ContentType, targetId: string) {
   return firestore
     .collection('contentReports')
     .where('projectId', '==', projectId)
@@ -23,7 +23,7 @@ export async function hideReportedPost(report: DocumentSnapshot): Promise<void> 
 
     // Filtered here because no query matches a missing reviewedAt field.
     const reports = await transaction.get(
-      createReportsQuery(documentIdSchema.parse(post.get('projectId')), 'post', post.id),
+      getReportsQuery(documentIdSchema.parse(post.get('projectId')), 'post', post.id),
     );
     const unreviewedReports = reports.docs.filter((postReport) => !postReport.get('reviewedAt'));
     // reporterId is null once the reporter has deleted their account.
@@ -33,5 +33,5 @@ export async function hideReportedPost(report: DocumentSnapshot): Promise<void> 
 }
 
 export function deleteContentReports(projectId: string, targetType: ContentType, targetId: string): Promise<void> {
-  return deleteEachDocument(createReportsQuery(projectId, targetType, targetId));
+  return deleteEachDocument(getReportsQuery(projectId, targetType, targetId));
 }

@@ -5,7 +5,7 @@ import { firestore } from '../core/database';
 import { deleteEachDocument } from '../core/pages';
 import type { BlobStore } from '../core/services';
 import type { DocumentChange } from '../core/trigger';
-import { deleteOwnedMedia } from '../media';
+import { deleteOwnedMedia } from '../media/deletion';
 import { deleteContentReports } from './content-reports';
 
 /** Counts instead of incrementing, so that a repeated or late event cannot skew `commentCount`. */
@@ -27,8 +27,9 @@ export async function handleCommentChange({ before, after }: DocumentChange): Pr
 
   const comment = after.exists ? after : before;
   await recountComments(documentIdSchema.parse(comment.get('postId')));
-  if (!after.exists)
+  if (!after.exists) {
     await deleteContentReports(documentIdSchema.parse(comment.get('projectId')), 'comment', comment.id);
+  }
 }
 
 export async function handlePostDeletion(blobStore: BlobStore, post: DocumentSnapshot): Promise<void> {

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { firestore } from '../core/database';
 import type { BlobStore } from '../core/services';
 import type { DocumentChange } from '../core/trigger';
-import { deleteOwnedMedia } from '../media';
+import { deleteOwnedMedia } from '../media/deletion';
 import { createNotifications } from '../notifications/inbox';
 import { deleteContentReports } from './content-reports';
 

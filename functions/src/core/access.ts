@@ -15,12 +15,17 @@ interface TokenClaims {
   sessionId?: unknown;
 }
 
+export function getSessionReference(sessionId: string) {
+  return firestore.doc(`sessions/${sessionId}`);
+}
+
 /** An ID token stays valid for an hour after sign-out, so the session document decides. */
 export async function requireSession(transaction: Transaction, claims: TokenClaims | undefined): Promise<Caller> {
-  if (typeof claims?.sessionId !== 'string')
+  if (typeof claims?.sessionId !== 'string') {
     throw createRefusal('session_ended', 'The request has no sessionId claim.');
+  }
 
-  const session = await transaction.get(firestore.doc(`sessions/${claims.sessionId}`));
+  const session = await transaction.get(getSessionReference(claims.sessionId));
   if (session.get('userId') !== claims.uid) throw createRefusal('session_ended', 'The session no longer exists.');
   return { userId: claims.uid, sessionId: session.id, deviceId: session.get('deviceId') };
 }
@@ -28,7 +33,8 @@ export async function requireSession(transaction: Transaction, claims: TokenClai
 export async function requireMembership(transaction: Transaction, userId: string, unitId: string): Promise<Membership> {
   const snapshot = await transaction.get(firestore.doc(`memberships/${getMembershipId(userId, unitId)}`));
   const membership = parseSnapshot(membershipSchema, snapshot);
-  if (membership?.userId !== userId)
+  if (membership?.userId !== userId) {
     throw createRefusal('not_a_member', `The caller is not a member of unit ${unitId}.`);
+  }
   return membership;
 }

@@ -31,14 +31,6 @@ export async function runRequestTransaction<Result>(
   return result;
 }
 
-/** Defines a callable that needs no session. */
-export function definePublicCallable<Name extends CallableName>(
-  name: Name,
-  handler: (input: CallableInput<Name>, request: CallableRequest) => Promise<CallableOutput<Name>>,
-) {
-  return onCall((request) => handler(parseInput(name, request.data), request));
-}
-
 export interface CallContext {
   transaction: Transaction;
   caller: Caller;
@@ -46,17 +38,31 @@ export interface CallContext {
 }
 
 /**
- * Defines a callable whose handler runs in the same transaction as the session check, so that a call in flight writes
- * nothing after a sign-out or an account deletion.
+ * Runs `handler` in the same transaction as the session check, so that a call in flight writes nothing after a sign-out
+ * or an account deletion.
  */
+export function runSessionTransaction<Result>(
+  request: CallableRequest,
+  handler: (context: CallContext) => Promise<Result | HttpsError>,
+): Promise<Result> {
+  return runRequestTransaction(async (transaction) => {
+    const caller = await requireSession(transaction, request.auth?.token);
+    return handler({ transaction, caller, currentTime: new Date() });
+  });
+}
+
+/** Validates the input only. `handler` is public unless it calls `runSessionTransaction`. */
+export function defineCallable<Name extends CallableName>(
+  name: Name,
+  handler: (input: CallableInput<Name>, request: CallableRequest) => Promise<CallableOutput<Name>>,
+) {
+  return onCall(async (request) => handler(parseInput(name, request.data), request));
+}
+
+/** Defines a callable whose whole `handler` is one session transaction. */
 export function defineSessionCallable<Name extends CallableName>(
   name: Name,
   handler: (input: CallableInput<Name>, context: CallContext) => Promise<CallableOutput<Name> | HttpsError>,
 ) {
-  return onCall((request) =>
-    runRequestTransaction(async (transaction) => {
-      const caller = await requireSession(transaction, request.auth?.token);
-      return handler(parseInput(name, request.data), { transaction, caller, currentTime: new Date() });
-    }),
-  );
+  return defineCallable(name, (input, request) => runSessionTransaction(request, (context) => handler(input, context)));
 }

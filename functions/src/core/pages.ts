@@ -7,6 +7,7 @@ import type {
 } from 'firebase-admin/firestore';
 
 import { firestore } from './database';
+import { skipIfMalformed } from './malformed-documents';
 
 const PAGE_SIZE = 100;
 
@@ -22,6 +23,13 @@ export async function forEachPage(
     if (docs.length < PAGE_SIZE) return;
     pageQuery = pageQuery.startAfter(docs.at(-1));
   }
+}
+
+/** Runs `handler` on every result of `query`, concurrently within a page. A malformed document stops no other. */
+export function processEachDocument(query: Query, handler: (snapshot: DocumentSnapshot) => Promise<void>) {
+  return forEachPage(query, (snapshots) =>
+    Promise.all(snapshots.map((snapshot) => skipIfMalformed(snapshot.ref.path, () => handler(snapshot)))),
+  );
 }
 
 /** Rereads each page in a transaction, so that `write` sees current data and skips what was deleted meanwhile. */

@@ -1,45 +1,15 @@
 import { BANGKOK_TIME_ZONE } from '@chaikha/domain';
-import type { DocumentSnapshot, Query } from 'firebase-admin/firestore';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { onDocumentCreated, onDocumentDeleted, onDocumentWritten } from 'firebase-functions/firestore';
-import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { z } from 'zod';
 
-import { parseSnapshot } from './database';
-import { forEachPage } from './pages';
+import { skipIfMalformed } from './malformed-documents';
 
 const TRIGGER_OPTIONS = { retry: true, timeoutSeconds: 540 };
 
 export interface DocumentChange {
   before: DocumentSnapshot;
   after: DocumentSnapshot;
-}
-
-function logMalformedDocument(error: unknown, documentPath: string): void {
-  if (!(error instanceof z.ZodError)) throw error;
-  logger.error(`Skipped ${documentPath}: it or a document that it references is malformed.`, z.prettifyError(error));
-}
-
-/** Runs `handler`, and logs a ZodError instead of throwing it: a retry cannot repair a malformed document. */
-async function skipIfMalformed(documentPath: string, handler: () => Promise<void>): Promise<void> {
-  await handler().catch((error) => logMalformedDocument(error, documentPath));
-}
-
-/** Returns null for a missing document, and logs and returns null for a malformed one. */
-export function parseSnapshotOrSkip<Schema extends z.ZodType>(schema: Schema, snapshot: DocumentSnapshot) {
-  try {
-    return parseSnapshot(schema, snapshot);
-  } catch (error) {
-    logMalformedDocument(error, snapshot.ref.path);
-    return null;
-  }
-}
-
-/** Runs `handler` on every result of `query`, concurrently within a page. A malformed document stops no other. */
-export function processEachDocument(query: Query, handler: (snapshot: DocumentSnapshot) => Promise<void>) {
-  return forEachPage(query, (snapshots) =>
-    Promise.all(snapshots.map((snapshot) => skipIfMalformed(snapshot.ref.path, () => handler(snapshot)))),
-  );
 }
 
 function createEventHandler<Data>(handler: (data: Data) => Promise<void>) {

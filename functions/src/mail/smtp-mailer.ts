@@ -1,6 +1,6 @@
 import type { Mailer } from '../core/services';
 
-// The app gives up on a sign-in request after 20 seconds, and must hear of a mail failure before that.
+// A mail failure must be reported within the app's 20-second request timeout.
 const SMTP_TIMEOUT_MS = 5_000;
 
 interface SmtpSettings {

@@ -16,7 +16,8 @@ export function requireContentType(kind: MediaKind, content: Buffer): string {
     const contentTypes = formats.map(({ contentType }) => contentType).join(' or ');
     throw createRefusal('media_type_invalid', `A file of kind ${kind} must be ${contentTypes}.`);
   }
-  if (content.length > format.maxBytes)
+  if (content.length > format.maxBytes) {
     throw createRefusal('media_too_large', `The file has ${content.length} bytes; the limit is ${format.maxBytes}.`);
+  }
   return format.contentType;
 }

@@ -23,22 +23,24 @@ export function getSlipReportQuery(slipKey: string) {
 
 /** Deletes a file for its owner or the office. Repeating the request succeeds. */
 export async function deleteRequestedMedia(blobStore: BlobStore, token: DecodedIdToken, key: string): Promise<void> {
-  // The record goes first, so that no payment report can take the slip after the check.
+  // The record is deleted first, so that no payment report can reference the slip after the check.
   await runRequestTransaction(async (transaction) => {
     const requesterId = await requireRequesterId(transaction, token);
     const record = await transaction.get(getMediaReference(key));
-    const claim = record.exists ? record : await transaction.get(getTombstoneReference(key));
-    if (!claim.exists || ![claim.get('ownerId'), OFFICE_OWNER_ID].includes(requesterId))
+    const recordOrTombstone = record.exists ? record : await transaction.get(getTombstoneReference(key));
+    if (!recordOrTombstone.exists || ![recordOrTombstone.get('ownerId'), OFFICE_OWNER_ID].includes(requesterId)) {
       throw createRefusal('not_found', `Key ${key} does not exist or is not the caller's.`);
+    }
 
-    if (record.get('kind') === 'slip' && !(await transaction.get(getSlipReportQuery(key))).empty)
+    if (record.get('kind') === 'slip' && !(await transaction.get(getSlipReportQuery(key))).empty) {
       throw createRefusal('media_in_use', `A payment report references slip ${key}.`);
+    }
     if (record.exists) replaceWithTombstone(transaction, record);
   });
   await blobStore.remove(key);
 }
 
-/** Deletes those of `keys` that have this owner and kind. Content may name any key, so the others are left alone. */
+/** Deletes those of `keys` that have this owner and kind. Content may name any key, so the others are skipped. */
 export async function deleteOwnedMedia(
   blobStore: BlobStore,
   { keys, ownerId, kind }: { keys: readonly string[]; ownerId: string | null; kind: MediaKind },
@@ -48,7 +50,7 @@ export async function deleteOwnedMedia(
     validKeys.map(async (key) => {
       const record = await getMediaReference(key).get();
       if (record.get('ownerId') !== ownerId || record.get('kind') !== kind) return;
-      // The bytes go first, so that a retried trigger still finds the record.
+      // The bytes are deleted first, so that a retried trigger still finds the record.
       await blobStore.remove(key);
       await firestore.runTransaction(async (transaction) => replaceWithTombstone(transaction, record));
     }),

@@ -9,8 +9,6 @@ import { downloadMedia } from './download';
 import { verifyBearerToken } from './requester';
 import { uploadMedia } from './upload';
 
-export { deleteOwnedMedia } from './deletion';
-
 export function createMediaFunctions({ blobStore, isMediaCorsEnabled }: ServerServices) {
   return {
     media: onRequest({ cors: isMediaCorsEnabled }, async (request, response) => {

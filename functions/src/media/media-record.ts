@@ -1,4 +1,5 @@
 import { OFFICE_MEDIA_KINDS, RESIDENT_MEDIA_KINDS, timestampSchema } from '@chaikha/domain';
+import type { Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { firestore } from '../core/database';
@@ -27,4 +28,13 @@ export function getMediaReference(key: string) {
 /** A deleted key keeps a tombstone, since content that still names it must not come to show someone else's file. */
 export function getTombstoneReference(key: string) {
   return firestore.doc(`mediaTombstones/${key}`);
+}
+
+export async function hasMatchingMedia(
+  transaction: Transaction,
+  key: string,
+  { ownerId, kind, unitId }: Pick<MediaRecord, 'ownerId' | 'kind' | 'unitId'>,
+): Promise<boolean> {
+  const record = await transaction.get(getMediaReference(key));
+  return record.get('ownerId') === ownerId && record.get('kind') === kind && record.get('unitId') === unitId;
 }

@@ -29,8 +29,9 @@ const EMPTY_SCOPE = { unitId: null, membershipId: null, recordId: null };
 async function getResidentScope(transaction: Transaction, userId: string, query: unknown): Promise<UploadScope> {
   const { kind, membershipId } = parseRequestData(residentParametersSchema, query);
   const membership = await transaction.get(firestore.doc(`memberships/${membershipId}`));
-  if (membership.get('userId') !== userId)
+  if (membership.get('userId') !== userId) {
     throw createRefusal('not_a_member', `Membership ${membershipId} is not the caller's.`);
+  }
   return {
     ...EMPTY_SCOPE,
     kind,

@@ -26,8 +26,9 @@ export function getUploadCounterReference(userId: string) {
 async function countUpload(transaction: Transaction, userId: string, currentTime: Date): Promise<void> {
   const reference = getUploadCounterReference(userId);
   const counter = await readCounter(transaction, reference, currentTime, DAY_MS);
-  if (counter.count >= MAX_DAILY_UPLOAD_COUNT)
+  if (counter.count >= MAX_DAILY_UPLOAD_COUNT) {
     throw createRefusal('media_quota_exceeded', `The limit is ${MAX_DAILY_UPLOAD_COUNT} uploads a day.`);
+  }
   transaction.set(reference, { ...counter, count: counter.count + 1 });
 }
 

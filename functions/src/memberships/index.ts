@@ -2,9 +2,9 @@ import { membershipSchema } from '@chaikha/domain';
 
 import { defineSessionCallable } from '../core/callable';
 import { defineDeleteTrigger } from '../core/trigger';
+import { cleanUpMembership, deleteMembership } from './deletion';
 import { listHomeMembers } from './home-members';
 import { redeemInviteCode } from './invite-codes';
-import { cleanUpMembership, deleteMembership } from './leaving';
 
 const endedMembershipSchema = membershipSchema.pick({ userId: true, unitId: true, projectId: true });
 

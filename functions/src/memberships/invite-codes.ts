@@ -38,8 +38,9 @@ export async function redeemInviteCode(
   { transaction, caller: { userId }, currentTime }: CallContext,
 ) {
   const { data: normalizedCode } = inviteCodeInputSchema.safeParse(inviteCode);
-  if (!normalizedCode)
+  if (!normalizedCode) {
     throw createRefusal('invite_code_malformed', `inviteCode must be ${INVITE_CODE_LENGTH} letters or digits.`);
+  }
 
   const failuresReference = getInviteFailuresReference(userId);
   const failures = await readCounter(transaction, failuresReference, currentTime, LOCKOUT_MS);
@@ -66,8 +67,9 @@ export async function redeemInviteCode(
 
   const unit = parseSnapshot(unitSchema, await transaction.get(firestore.doc(`units/${invite.unitId}`)));
   const project = unit && (await transaction.get(firestore.doc(`projects/${unit.projectId}`)));
-  if (!unit || project?.get('enabled') !== true)
+  if (!unit || project?.get('enabled') !== true) {
     return countFailure('project_not_supported', 'The unit of inviteCode is not in an enabled project.');
+  }
   if (invite.expiresAt < currentTime.getTime()) return countFailure('invite_code_expired', 'inviteCode has expired.');
   if (membership.exists) throw createRefusal('already_a_member', `The caller is already a member of unit ${unit.id}.`);
 

@@ -18,6 +18,7 @@ export async function notifyAnnouncementPublished({ ref }: DocumentSnapshot): Pr
     .where('projectId', '==', announcement.projectId)
     .limit(RECIPIENT_PAGE_SIZE);
 
+  // Not forEachPage: createNotifications needs each page to be read in its transaction.
   let cursor: QueryDocumentSnapshot | undefined;
   do {
     const pageQuery = cursor ? firstPageQuery.startAfter(cursor) : firstPageQuery;

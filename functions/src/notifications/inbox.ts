@@ -10,11 +10,11 @@ import { type DocumentReference, type DocumentSnapshot, FieldValue, type Transac
 import type { z } from 'zod';
 
 import { firestore, parseSnapshot } from '../core/database';
-import { parseSnapshotOrSkip } from '../core/trigger';
+import { parseSnapshotOrSkip } from '../core/malformed-documents';
 
 const MAX_TITLE_LENGTH = 120;
 
-export interface NotificationContent {
+interface NotificationContent {
   eventType: NotificationEventType;
   refId: string;
   title: string;
@@ -22,13 +22,13 @@ export interface NotificationContent {
   occurrenceId?: string;
 }
 
-export interface UnitNotificationContent extends NotificationContent {
+interface UnitNotificationContent extends NotificationContent {
   unitId: string;
   /** Every member of the unit is notified without it. */
   isRecipient?: (membership: Membership) => boolean;
 }
 
-/** Returns one line of at most MAX_TITLE_LENGTH graphemes, so that a cut never separates a Thai mark or an emoji. */
+/** Returns one line of at most MAX_TITLE_LENGTH graphemes, so that truncation never splits a Thai cluster or an emoji. */
 function formatTitle(text: string): string {
   const line = text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
   let graphemeCount = 0;

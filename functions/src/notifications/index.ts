@@ -2,7 +2,7 @@ import type { ServerServices } from '../core/services';
 import { defineCreateTrigger, defineDailyJob } from '../core/trigger';
 import { notifyAnnouncementPublished } from './announcements';
 import { sendMailJob } from './mail-jobs';
-import { notifyInvoiceEvent, notifyPackageEvent } from './records';
+import { notifyInvoiceEvent, notifyPackageEvent } from './record-events';
 import { sendReminders } from './reminders';
 
 export function createNotificationFunctions({ mailer }: ServerServices) {

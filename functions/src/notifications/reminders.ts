@@ -1,8 +1,8 @@
 import { addDays, DAY_MS, getDateKey, isInvoicePayable, type NotificationEventType } from '@chaikha/domain';
 
 import { firestore } from '../core/database';
-import { processEachDocument } from '../core/trigger';
-import { notifyInvoiceEvent, notifyPackageEvent } from './records';
+import { processEachDocument } from '../core/pages';
+import { notifyInvoiceEvent, notifyPackageEvent } from './record-events';
 
 const DUE_SOON_DAYS = 3;
 const UNCOLLECTED_PACKAGE_DAYS = 3;

@@ -4,12 +4,12 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { requireMembership } from '../core/access';
 import type { CallContext } from '../core/callable';
 import { firestore } from '../core/database';
+import { parseSnapshotOrSkip } from '../core/malformed-documents';
 import { createRefusal } from '../core/refusal';
-import { parseSnapshotOrSkip } from '../core/trigger';
+import { hasMatchingMedia } from '../media/media-record';
 
 async function requireOwnPhoto(photoKey: string, unitId: string, { transaction, caller }: CallContext): Promise<void> {
-  const photo = await transaction.get(firestore.doc(`media/${photoKey}`));
-  if (photo.get('ownerId') !== caller.userId || photo.get('kind') !== 'repair' || photo.get('unitId') !== unitId) {
+  if (!(await hasMatchingMedia(transaction, photoKey, { ownerId: caller.userId, kind: 'repair', unitId }))) {
     throw createRefusal('not_owner', `${photoKey} is not a repair photo that the caller uploaded for ${unitId}.`);
   }
 }
@@ -31,8 +31,9 @@ export async function createRepairRequest(input: CallableInput<'createRepairRequ
   const reference = firestore.doc(`repairRequests/${repairId}`);
   const existingRequest = await transaction.get(reference);
   if (existingRequest.exists) {
-    if (existingRequest.get('userId') === caller.userId && existingRequest.get('unitId') === unitId)
+    if (existingRequest.get('userId') === caller.userId && existingRequest.get('unitId') === unitId) {
       return { repairId };
+    }
     throw createRefusal('id_conflict', `repairId ${repairId} belongs to a different request.`);
   }
 

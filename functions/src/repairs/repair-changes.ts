@@ -1,7 +1,8 @@
 import { repairRequestSchema } from '@chaikha/domain';
 
 import { parseSnapshot } from '../core/database';
-import { type DocumentChange, parseSnapshotOrSkip } from '../core/trigger';
+import { parseSnapshotOrSkip } from '../core/malformed-documents';
+import type { DocumentChange } from '../core/trigger';
 import { notifyUnit } from '../notifications/inbox';
 
 /** Sends one notification for each timeline entry that the office appended. Entries never change their index. */
