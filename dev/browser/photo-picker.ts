@@ -1,4 +1,7 @@
-import type { PhotoPicker, PickedPhoto } from '@/services';
+import type { PhotoPicker, PhotoSource, PickedPhoto } from '@/services';
+
+/** Set this localStorage key to `denied` to preview that state. */
+const PERMISSION_STORAGE_KEY = 'camera-permission';
 
 async function createPickedPhoto(file: File): Promise<PickedPhoto> {
   const bitmap = await createImageBitmap(file).catch(() => null);
@@ -16,18 +19,24 @@ async function createPickedPhoto(file: File): Promise<PickedPhoto> {
   };
 }
 
+function chooseFiles(source: PhotoSource, maxCount: number): Promise<File[]> {
+  return new Promise((resolve) => {
+    const input = Object.assign(document.createElement('input'), {
+      type: 'file',
+      accept: 'image/*',
+      multiple: maxCount > 1,
+    });
+    if (source === 'camera') input.capture = 'environment';
+    input.onchange = () => resolve(Array.from(input.files ?? []));
+    input.oncancel = () => resolve([]);
+    input.click();
+  });
+}
+
 export const photoPicker: PhotoPicker = {
-  pick: (source, maxCount) =>
-    new Promise((resolve) => {
-      const input = Object.assign(document.createElement('input'), {
-        type: 'file',
-        accept: 'image/*',
-        multiple: maxCount > 1,
-      });
-      if (source === 'camera') input.capture = 'environment';
-      input.onchange = () => resolve(Promise.all(Array.from(input.files ?? []).map(createPickedPhoto)));
-      input.oncancel = () => resolve([]);
-      input.click();
-    }),
+  async pick(source, maxCount) {
+    if (source === 'camera' && localStorage.getItem(PERMISSION_STORAGE_KEY) === 'denied') return 'permission_denied';
+    return Promise.all((await chooseFiles(source, maxCount)).map(createPickedPhoto));
+  },
   recoverInterruptedPick: async () => [],
 };

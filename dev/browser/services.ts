@@ -10,6 +10,7 @@ import { createInboxPushGateway } from '@/services/inbox-push-gateway';
 import { createMemoryFileStore } from '../client/memory-file-store';
 import { createBannerAlerts } from './banner-alerts';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { applyStoredFontScale } from './font-scale';
 import { photoPicker } from './photo-picker';
 
 const MIME_TYPE_BY_EXTENSION: Record<string, string> = { '.pdf': 'application/pdf', '.png': 'image/png' };
@@ -36,6 +37,7 @@ const connectivity: Connectivity = {
 
 /** Stand-ins for the phone's services. Files live in memory, so a reload drops downloads and draft photos. */
 export function createBrowserServices(firebaseOptions: FirebaseOptions): Services {
+  applyStoredFontScale();
   const backend = createBackend(initializeApp(firebaseOptions), browserLocalPersistence);
   return {
     backend,
@@ -63,6 +65,7 @@ export function createBrowserServices(firebaseOptions: FirebaseOptions): Service
       openSettings: async () => alert('On a phone, this opens the app’s page in Settings.'),
       copyText: (text) => navigator.clipboard.writeText(text),
       playHaptic() {},
+      setAppearance() {},
     },
     brightness: { maximize: async () => async () => {} },
     biometrics: { getEnrolledType: async () => 'fingerprint', authenticate: async ({ prompt }) => confirm(prompt) },

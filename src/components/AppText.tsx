@@ -1,9 +1,7 @@
 import type { TextProps } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { type ColorName, type TextVariant, typography, useColors } from '@/theme';
-
-const MAX_FONT_SCALE = 2;
+import { type ColorName, MAX_FONT_SCALE, type TextVariant, typography, useColors } from '@/theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -16,6 +14,8 @@ export function AppText({ variant = 'body', color = 'text', align, style, childr
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // React Native maps aria-live on a View only.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       {...props}
       style={[typography[variant], { color: colors[color] }, align && { textAlign: align }, style]}
     >

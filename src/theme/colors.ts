@@ -24,7 +24,6 @@ const sharedColors = {
   /** Surfaces that stay white in the dark theme: QR codes, the logo and the pills on the hero. */
   white: '#FFFFFF',
   onWhite: '#1B2230',
-  onWhiteMuted: '#5D6675',
   onWhiteLink: '#0851C5',
   black: '#000000',
   transparent: 'transparent',

@@ -37,9 +37,9 @@ export function useColors(): Colors {
 }
 
 /** Returns a hook that yields the style sheet of the current theme. */
-export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(define: (colors: Colors) => Styles) {
-  const lightStyles = StyleSheet.create(define(lightColors));
-  const darkStyles = StyleSheet.create(define(darkColors));
+export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(defineStyles: (colors: Colors) => Styles) {
+  const lightStyles = StyleSheet.create(defineStyles(lightColors));
+  const darkStyles = StyleSheet.create(defineStyles(darkColors));
   return function useStyles(): Styles {
     return useTheme().dark ? darkStyles : lightStyles;
   };

@@ -25,4 +25,9 @@ export const typography = {
   labelStrong: defineFont('Anuphan_600SemiBold', 12, 20),
 };
 
+/** The limit on the phone's font scale for content. */
+export const MAX_FONT_SCALE = 2;
+/** The limit for text in the header, which does not scroll away. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
 export type TextVariant = keyof typeof typography;

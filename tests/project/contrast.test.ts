@@ -13,7 +13,7 @@ const TEXT_PAIRS = [
   ...['primary', 'destructive', 'badge'].map((fill) => ['onPrimary', fill]),
   ...['header', 'heroMiddle', 'heroBottom', 'inverse'].map((fill) => ['onHeader', fill]),
   ...['onHeaderMuted', 'onHeaderWarning'].flatMap((name) => ['header', 'heroMiddle'].map((fill) => [name, fill])),
-  ...['onWhite', 'onWhiteMuted', 'onWhiteLink'].map((name) => [name, 'white']),
+  ...['onWhite', 'onWhiteLink'].map((name) => [name, 'white']),
   ...['onInverseSuccess', 'onInverseError'].map((name) => [name, 'inverse']),
   ['header', 'accent'],
 ];

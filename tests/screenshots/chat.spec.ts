@@ -8,7 +8,7 @@ import { createResidentWithHome, FUNCTIONS_URL, office, PHOTO_JPEG_PATH } from '
 import { captureScreens, captureStates, chooseFiles, openRoute, signIn } from '../support/browser';
 import { createMessages } from '../support/community';
 
-captureScreens('office chat', async ({ page, t, tap, capture }) => {
+captureScreens('office chat', async ({ page, t, pressControl, saveScreenshot }) => {
   const resident = await createResidentWithHome({ displayName: 'Mali S.' });
   const { membershipId } = resident;
   await createMessages(getOfficeChatId(membershipId), resident, [
@@ -25,47 +25,45 @@ captureScreens('office chat', async ({ page, t, tap, capture }) => {
   const photos = await encodePhotos([drawPackage('brown'), drawPackage('white')]);
   await office.sendOfficeMessage({ membershipId, text: 'Is this your package too?', photos, isImported: true });
   await signIn(page, resident.email);
-  await tap('dashboard.shortcuts.officeChat');
-  await capture('office-chat');
+  await pressControl('dashboard.shortcuts.officeChat');
+  await saveScreenshot('office-chat');
 
   await page.context().setOffline(true);
   await page.getByLabel(t('chat.placeholder'), { exact: true }).fill('Yes, I’ll collect it tonight.');
-  await tap('chat.send');
-  await capture('office-chat-offline');
+  await pressControl('chat.send');
+  await saveScreenshot('office-chat-queued');
 });
 
-captureScreens('chat room', async ({ page, t, tap, capture }) => {
+captureScreens('chat room', async ({ page, t, pressControl, saveScreenshot }) => {
   await signIn(page, DEMO_RESIDENTS[0].email);
-  await tap('common.tabs.community', 'tab');
-  await tap('community.tabs.room', 'tab');
-  await capture('chat-room');
+  await pressControl('common.tabs.community', 'tab');
+  await pressControl('community.tabs.room', 'tab');
+  await saveScreenshot('chat-room');
 
   await page.getByRole('button', { name: t('moderation.options.message', { name: 'Niran P.' }) }).click();
-  await capture('message-actions');
+  await saveScreenshot('message-actions');
 });
 
-captureStates('office chat states', async ({ page, t, tap, capture }) => {
+captureStates('office chat states', async ({ page, t, pressControl, saveScreenshot }) => {
   const resident = await createResidentWithHome();
   await signIn(page, resident.email);
-  await tap('dashboard.shortcuts.officeChat');
-  await capture('office-chat-empty');
-
-  await tap('photos.add');
+  await pressControl('dashboard.shortcuts.officeChat');
+  await pressControl('photos.add');
   await chooseFiles(page, t('photos.gallery'), [PHOTO_JPEG_PATH, PHOTO_JPEG_PATH]);
   await page.getByRole('button', { name: t('photos.remove', { number: 2 }) }).waitFor();
   await page.getByLabel(t('chat.placeholder'), { exact: true }).fill('The lift is stuck again. '.repeat(81));
-  await capture('office-chat-too-long');
+  await saveScreenshot('office-chat-too-long');
 
   await page.route(`${FUNCTIONS_URL}/media/**`, (route) =>
     route.fulfill({ status: 429, json: { reason: 'media_quota_exceeded' } }),
   );
   await page.getByLabel(t('chat.placeholder'), { exact: true }).fill('The lift is stuck again.');
-  await tap('chat.send');
+  await pressControl('chat.send');
   await page.getByText(t('chat.notSent')).waitFor();
-  await capture('office-chat-refused');
+  await saveScreenshot('office-chat-refused');
 });
 
-captureStates('chat room history', async ({ page, t, capture }) => {
+captureStates('chat room history', async ({ page, t, saveScreenshot }) => {
   const resident = await createResidentWithHome();
   const neighbour = await createResidentWithHome({ projectId: resident.projectId, displayName: 'Niran P.' });
   const messages = Array.from({ length: 60 }, (_, index) => ({ text: `Message ${index + 1}` }));
@@ -82,7 +80,7 @@ captureStates('chat room history', async ({ page, t, capture }) => {
 
   await office.sendRoomMessage({ projectId: resident.projectId, text: 'The pool reopens at 16:00.' });
   await page.getByRole('button', { name: t('chat.newMessages', { count: 1 }) }).waitFor();
-  await capture('chat-room-history');
+  await saveScreenshot('chat-room-history');
 
   await page.getByRole('button', { name: t('chat.newMessages', { count: 1 }) }).click();
   await expect(page.getByText('The pool reopens at 16:00.')).toBeInViewport();

@@ -7,7 +7,7 @@ async function enterPin(page: Page, pin: string) {
   for (const digit of pin) await page.getByRole('button', { name: digit, exact: true }).click();
 }
 
-captureScreens('app lock', async ({ page, t, tap, capture }) => {
+captureScreens('app lock', async ({ page, t, pressControl, saveScreenshot }) => {
   const resident = await createResidentWithHome();
   await signIn(page, resident.email);
   await page.getByRole('tablist').waitFor();
@@ -15,21 +15,20 @@ captureScreens('app lock', async ({ page, t, tap, capture }) => {
 
   // The preview's biometric prompt is a confirm dialog. Playwright dismisses the later one, on the lock screen.
   page.once('dialog', (dialog) => dialog.accept());
-  await tap('lock.biometric.fingerprint', 'radio');
+  await pressControl('lock.biometric.fingerprint', 'radio');
   await enterPin(page, '48');
-  await capture('app-lock-new-pin');
+  await saveScreenshot('app-lock-new-pin');
   await enterPin(page, '2913');
   await page.getByText(t('lock.pin.confirm')).waitFor();
   await enterPin(page, '482913');
-  await page.getByText(t('lock.changePin')).waitFor();
-  await page.getByText(t('lock.saved.on')).waitFor({ state: 'hidden' });
-  await capture('app-lock');
+  await page.getByTestId('toast').waitFor();
+  await saveScreenshot('app-lock');
 
   await page.reload();
   await enterPin(page, '000000');
   await page.getByText(t('lock.pin.wrong', { count: 4 })).waitFor();
   await enterPin(page, '482');
-  await capture('lock-screen');
-  await tap('lock.forgot.action');
-  await capture('lock-forgot-pin');
+  await saveScreenshot('lock-screen');
+  await pressControl('lock.forgot.action');
+  await saveScreenshot('lock-forgot-pin');
 });

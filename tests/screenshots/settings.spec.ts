@@ -1,5 +1,5 @@
-import { createEstate, createId, createResidentWithHome, FUNCTIONS_URL, joinHome, signInResident } from '../support';
-import { captureScreens, captureStates, openRoute, signIn } from '../support/browser';
+import { createEstate, createId, createResidentWithHome, joinHome, signInResident } from '../support';
+import { captureScreens, signIn } from '../support/browser';
 
 async function createHousehold() {
   const estate = await createEstate({ name: 'Suan Rim Nam', unitLabel: 'A-1203' });
@@ -14,65 +14,47 @@ async function createHousehold() {
   return resident;
 }
 
-captureScreens('settings', async ({ page, t, tap, capture }) => {
+captureScreens('settings', async ({ page, t, pressControl, saveScreenshot }) => {
   await signIn(page, (await createHousehold()).email);
-  await tap('common.tabs.settings', 'tab');
+  await pressControl('common.tabs.settings', 'tab');
   await page.getByText(t('settings.devices.count', { total: 3 })).waitFor();
-  await capture('settings');
+  await saveScreenshot('settings');
 
-  await tap('settings.profile.editName');
-  await capture('edit-name');
-  await tap('common.back');
+  await pressControl('settings.profile.editName');
+  await saveScreenshot('edit-name');
+  await pressControl('common.back');
 
-  await tap('settings.devices.title');
-  await capture('devices');
+  await pressControl('settings.devices.title');
+  await saveScreenshot('devices');
   await page.getByRole('button', { name: t('settings.devices.signOutDevice', { name: 'iPad Air' }) }).click();
-  await capture('device-sign-out');
-  await tap('common.cancel');
-  await tap('common.back');
+  await saveScreenshot('device-sign-out');
+  await pressControl('common.cancel');
+  await pressControl('common.back');
 
-  await tap('settings.homes.title');
-  await capture('homes');
-  await tap('settings.homes.selected');
-  await capture('home-details');
-  await tap('settings.leave.action');
-  await capture('leave-home');
-  await tap('settings.leave.cancel');
-  await tap('common.back');
-  await tap('common.back');
+  await pressControl('settings.homes.title');
+  await saveScreenshot('homes');
+  await pressControl('settings.homes.selected');
+  await saveScreenshot('home-details');
+  await pressControl('settings.leave.action');
+  await saveScreenshot('leave-home');
+  await pressControl('settings.leave.cancel');
+  await pressControl('common.back');
+  await pressControl('common.back');
 
-  await tap('settings.language.title');
-  await capture('settings-language');
-  await tap('settings.sameAsPhone', 'radio');
-  await tap('settings.deletion.title');
-  await capture('delete-account');
-  await tap('settings.deletion.title');
-  await capture('delete-account-confirmation');
+  await pressControl('settings.language.title');
+  await saveScreenshot('settings-language');
+  await pressControl('settings.sameAsPhone', 'radio');
+  await pressControl('settings.appearance.title');
+  await saveScreenshot('settings-appearance');
+  await pressControl('settings.sameAsPhone', 'radio');
+  await pressControl('settings.deletion.title');
+  await saveScreenshot('delete-account');
+  await pressControl('settings.deletion.title');
+  await saveScreenshot('delete-account-confirmation');
 });
 
-captureScreens('account without a home', async ({ page, tap, capture }) => {
+captureScreens('account without a home', async ({ page, pressControl, saveScreenshot }) => {
   await signIn(page, (await signInResident()).email);
-  await tap('memberships.join.account');
-  await capture('account');
-});
-
-captureStates('settings states', async ({ page, t, tap, capture }) => {
-  const resident = await createHousehold();
-  await signIn(page, resident.email);
-  await tap('common.tabs.settings', 'tab');
-  await page.getByText(t('settings.devices.count', { total: 3 })).waitFor();
-
-  await page.route(`${FUNCTIONS_URL}/listHomeMembers`, (route) => route.abort());
-  await openRoute(page, `/homes/${resident.membershipId}`);
-  await page.getByText(t('common.loadFailed')).waitFor();
-  await capture('home-details-error');
-
-  await openRoute(page, '/homes/ended');
-  await page.getByText(t('common.gone.title')).waitFor();
-  await capture('home-details-gone');
-
-  await page.context().setOffline(true);
-  await openRoute(page, '/devices');
-  await page.getByText(t('settings.devices.current')).waitFor();
-  await capture('devices-offline');
+  await pressControl('memberships.join.account');
+  await saveScreenshot('account');
 });

@@ -4,11 +4,13 @@ import { View } from 'react-native';
 import { createStyles, radius, size, spacing } from '@/theme';
 
 import { AppText } from '../AppText';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <AppText role="alert" aria-live="polite" variant="caption" color="error">
+    <AppText role="alert" variant="caption" color="error">
       {message}
     </AppText>
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { createStyles, size, spacing, typography, useColors } from '@/theme';
+import { createStyles, MAX_FONT_SCALE, size, spacing, typography, useColors } from '@/theme';
 
 import { AppText } from '../AppText';
 import { Field, useFieldStyles } from './Field';
@@ -29,7 +29,7 @@ export function TextField({ label, error, prefix, ...inputProps }: TextFieldProp
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.muted}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           onFocus={() => setIsFocused(true)}
           onBlur={(event) => {

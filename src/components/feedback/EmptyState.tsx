@@ -1,6 +1,6 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStyles, radius, spacing, type Tone, TONES, useColors } from '@/theme';
+import { radius, spacing, type Tone, TONES, useColors } from '@/theme';
 
 import { AppText } from '../AppText';
 import { Button } from '../controls/Button';
@@ -16,11 +16,10 @@ export interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, tone = 'info', title, message, action }: EmptyStateProps) {
-  const styles = useStyles();
   const backgroundColor = useColors()[TONES[tone].background];
   return (
     <View style={styles.container}>
-      <View style={styles.picture}>
+      <View style={styles.illustration}>
         <View style={[styles.halo, { backgroundColor }]} />
         <IconTile icon={icon} tone={tone} size={112} isRound />
       </View>
@@ -35,9 +34,9 @@ export function EmptyState({ icon, tone = 'info', title, message, action }: Empt
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: 56 },
-  picture: { padding: 14, marginBottom: spacing.md },
+  illustration: { padding: 14, marginBottom: spacing.md },
   halo: { position: 'absolute', inset: 0, borderRadius: radius.full, opacity: 0.5 },
   action: { marginTop: spacing.lg, paddingHorizontal: spacing.xxl },
-}));
+});

@@ -1,10 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useErrorMessage } from '@/i18n';
 import { radius, spacing, type Tone, TONES, useColors } from '@/theme';
 
 import { AppText } from '../AppText';
 import { Button } from '../controls/Button';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { Icon, type IconName } from '../Icon';
 
 const ICON_BY_TONE: Record<Tone, IconName> = {
@@ -14,9 +16,6 @@ const ICON_BY_TONE: Record<Tone, IconName> = {
   warning: 'alert-circle',
   error: 'alert-circle',
 };
-
-/** On a narrower screen, or with larger text, the action goes under the message. */
-const MIN_INLINE_ACTION_WIDTH = 360;
 
 interface NoticeProps {
   tone: Tone;
@@ -28,10 +27,15 @@ interface NoticeProps {
 export function Notice({ tone, title, message, action }: NoticeProps) {
   const { foreground, background } = TONES[tone];
   const backgroundColor = useColors()[background];
-  const { width, fontScale } = useWindowDimensions();
-  const isActionInline = width / fontScale >= MIN_INLINE_ACTION_WIDTH;
+  const isActionInline = !useIsCompactLayout();
+  const isError = tone === 'error';
+  useAnnouncement(isError ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
-    <View role={tone === 'error' ? 'alert' : 'status'} aria-live="polite" style={[styles.notice, { backgroundColor }]}>
+    <View
+      role={isError ? 'alert' : 'status'}
+      aria-live={isError ? undefined : 'polite'}
+      style={[styles.notice, { backgroundColor }]}
+    >
       <Icon name={ICON_BY_TONE[tone]} color={foreground} />
       <View style={styles.text}>
         {title ? (

@@ -1,4 +1,5 @@
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -9,14 +10,25 @@ import { createStyles, radius, shadows, spacing } from '@/theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
-type ToastType = 'success' | 'error';
+/** Clears the tallest bottom bars: a footer of two buttons, and the tab bar under a composer. */
+const BOTTOM_OFFSET = 140;
+
+const TOAST_TYPES = {
+  success: { icon: { name: 'checkmark-circle', color: 'onInverseSuccess' }, durationMs: 2500 },
+  error: { icon: { name: 'alert-circle', color: 'onInverseError' }, durationMs: 5000 },
+} as const;
+
+type ToastType = keyof typeof TOAST_TYPES;
 
 function ToastCard({ type, message }: { type: ToastType; message?: string }) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  // The library's own keyboard avoidance works on iOS only.
+  const keyboardHeight = useKeyboardState(({ height }) => height);
   return (
-    <View style={styles.card}>
-      <Icon name={type === 'success' ? 'checkmark-circle' : 'alert-circle'} color={type} />
-      <AppText variant="bodyStrong" style={styles.message}>
+    <View testID="toast" style={[styles.card, { marginBottom: Math.max(insets.bottom, keyboardHeight) }]}>
+      <Icon {...TOAST_TYPES[type].icon} />
+      <AppText variant="bodyStrong" color="onHeader" style={styles.message}>
         {message}
       </AppText>
     </View>
@@ -30,7 +42,15 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost() {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.xs} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={BOTTOM_OFFSET}
+      avoidKeyboard={false}
+      swipeable={false}
+    />
+  );
 }
 
 /** Confirms an action, or reports a failure that has no form to show it in. */
@@ -41,7 +61,7 @@ export function useToast() {
   function showToast(type: ToastType, message: string) {
     system.playHaptic(type);
     AccessibilityInfo.announceForAccessibility(message);
-    Toast.show({ type, text1: message, visibilityTime: type === 'success' ? 2500 : 5000 });
+    Toast.show({ type, text1: message, visibilityTime: TOAST_TYPES[type].durationMs });
   }
 
   return {
@@ -52,18 +72,17 @@ export function useToast() {
 
 const useStyles = createStyles((colors) => ({
   card: {
-    width: '94%',
-    minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    borderRadius: radius.card,
-    backgroundColor: colors.card,
-    boxShadow: shadows.tabBar,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.inverse,
+    boxShadow: shadows.toast,
+    // A tap reaches the control underneath.
+    pointerEvents: 'none',
   },
   message: { flexShrink: 1 },
 }));

@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -8,9 +8,11 @@ import { useColors } from '@/theme';
 export function AppStack({ children }: { children?: ReactNode }) {
   const colors = useColors();
   const animation = useReducedMotion() ? 'fade' : 'default';
+  // The navigation theme also paints the container behind the screens, which shows during a transition.
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
   return (
-    <Stack screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: colors.page } }}>
-      {children}
-    </Stack>
+    <ThemeProvider value={theme}>
+      <Stack screenOptions={{ headerShown: false, animation }}>{children}</Stack>
+    </ThemeProvider>
   );
 }

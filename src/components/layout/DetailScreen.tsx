@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_HEADER_FONT_SCALE } from '@/theme';
+
 import { AppText } from '../AppText';
 import { IconButton } from '../controls/IconButton';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
@@ -29,7 +31,13 @@ export function DetailScreen({ title, subtitle, headerAction, onBack = goBack, .
         <IconButton icon="arrow-back" variant="onHeader" accessibilityLabel={t('common.back')} onPress={onBack} />
       )}
       <View style={styles.titles}>
-        <AppText role="heading" variant="title" color="onHeader" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+        <AppText
+          role="heading"
+          variant="title"
+          color="onHeader"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
           {title}
         </AppText>
         {subtitle ? (
@@ -38,7 +46,7 @@ export function DetailScreen({ title, subtitle, headerAction, onBack = goBack, .
             color="onHeaderMuted"
             numberOfLines={1}
             ellipsizeMode="middle"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {subtitle}
           </AppText>

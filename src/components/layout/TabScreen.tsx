@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { createRequiredContext } from '@/services';
+import { MAX_HEADER_FONT_SCALE } from '@/theme';
 
 import { AppText } from '../AppText';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
@@ -23,7 +24,7 @@ export function TabScreen({ title, hasHomeControls = true, ...frameProps }: TabS
   const header = (
     <>
       <View style={styles.titles}>
-        <AppText role="heading" variant="screenTitle" color="onHeader" maxFontSizeMultiplier={1.4}>
+        <AppText role="heading" variant="screenTitle" color="onHeader" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {title}
         </AppText>
         {hasHomeControls && homeSwitcher}

@@ -18,7 +18,8 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   return (
     <OverlayCountContext value={setOverlayCount}>
       <PortalProvider>
-        <View aria-hidden={overlayCount > 0} style={styles.content}>
+        {/* Never flattened: toggling aria-hidden would otherwise detach and re-attach the native stack. */}
+        <View collapsable={false} aria-hidden={overlayCount > 0} style={styles.content}>
           {children}
         </View>
       </PortalProvider>

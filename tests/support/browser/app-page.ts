@@ -13,15 +13,22 @@ const PREVIEW_ONLY_MESSAGES = [
   /@firebase\/firestore.*(transport errored|Could not reach)/s,
 ];
 
+const allowedMessagesByPage = new WeakMap<Page, RegExp[]>();
+
+/** Keeps errors and console messages that match `pattern` from failing the test. */
+export function allowConsoleMessage(page: Page, pattern: RegExp) {
+  allowedMessagesByPage.get(page)?.push(pattern);
+}
+
 /** Every test fails on an uncaught error, or on a console warning or error. */
 export const test = baseTest.extend({
-  page: async ({ page }, provide) => {
-    const problems: string[] = [];
-    page.on('pageerror', (error) => problems.push(String(error.stack)));
+  page: async ({ page }, provideFixture) => {
+    const allowedMessages = [...PREVIEW_ONLY_MESSAGES];
+    allowedMessagesByPage.set(page, allowedMessages);
+    const loggedMessages: string[] = [];
+    page.on('pageerror', (error) => loggedMessages.push(String(error.stack)));
     page.on('console', (message) => {
-      const isProblem = ['warning', 'error'].includes(message.type());
-      if (isProblem && !PREVIEW_ONLY_MESSAGES.some((pattern) => pattern.test(message.text())))
-        problems.push(message.text());
+      if (['warning', 'error'].includes(message.type())) loggedMessages.push(message.text());
     });
     // Silences Metro's sockets, so that neither an edit nor going offline reloads the page in the middle of a test.
     await page.routeWebSocket(/\/(hot|message)/, () => {});
@@ -30,11 +37,11 @@ export const test = baseTest.extend({
     const requestedUrls: string[] = [];
     page.on('request', (request) => requestedUrls.push(request.url()));
 
-    await provide(page);
+    await provideFixture(page);
 
     await page.close();
     await terminateFirestoreChannels(requestedUrls);
-    expect(problems).toEqual([]);
+    expect(loggedMessages.filter((text) => !allowedMessages.some((pattern) => pattern.test(text)))).toEqual([]);
   },
 });
 
@@ -47,6 +54,11 @@ export async function signIn(page: Page, email: string) {
   await page.goto('/');
   await page.getByTestId('demo-sign-in').click();
   await expect(page.getByTestId('demo-sign-in')).toBeHidden();
+}
+
+/** Sets one of the localStorage keys that dev/browser reads. Call before the page loads. */
+export async function setStoredValue(page: Page, key: string, value: string) {
+  await page.addInitScript((item) => localStorage.setItem(item.key, item.value), { key, value });
 }
 
 /** Follows a link inside the running app, without loading the bundle again. */

@@ -1,2 +1,3 @@
 export * from './app-page';
+export * from './listeners';
 export * from './screenshots';
