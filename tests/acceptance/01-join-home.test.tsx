@@ -1,23 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
-import { createEmail, createEstate, getDocument, office, waitForSignInCode } from '../support';
-import { createPhone, pressControl, typeInto } from '../support/phone';
+import { createEmail, createEstate, getDocument, listDocuments, office } from '../support';
+import { createPhone } from '../support/phone';
+import { signUpWithEmailedCode, submitInviteCode } from '../support/phone/flows';
 
-test('a new resident signs in, enters a valid code and sees that unit on Home', async () => {
+test('a new resident enters a valid code and sees that unit on Home, and the code is marked used', async () => {
   const { unitId } = await createEstate({ name: 'Suan Rim Nam', unitLabel: 'A-1203' });
   const { code } = await office.issueInviteCode({ unitId });
   const email = createEmail();
   await createPhone().launch();
 
-  await pressControl('Sign in');
-  await typeInto('E-mail address', email);
-  await pressControl('Send code');
-  await typeInto('Sign-in code', await waitForSignInCode(email));
-  await typeInto('Display name', 'Mali S.');
-  await pressControl('Continue');
-  await typeInto('Invitation code', code);
-  await pressControl('Join home');
+  await signUpWithEmailedCode(email);
+  await submitInviteCode(code);
 
   expect(await screen.findByRole('button', { name: 'Switch home: Suan Rim Nam · A-1203' })).toBeOnTheScreen();
-  expect((await getDocument(`inviteCodes/${code}`)).usedBy).toEqual(expect.any(String));
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  const [user] = await listDocuments('users', { email });
+  expect(await getDocument(`inviteCodes/${code}`)).toMatchObject({ usedBy: user.id });
 });

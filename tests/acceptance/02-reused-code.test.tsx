@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createEstate, createId, listDocuments, office, signInResident } from '../support';
-import { createPhone, pressControl, typeInto } from '../support/phone';
+import { createPhone } from '../support/phone';
+import { submitInviteCode } from '../support/phone/flows';
 
 test('a used code shows "Code already used" and creates no membership', async () => {
   const { code } = await office.issueInviteCode(await createEstate());
@@ -11,8 +12,7 @@ test('a used code shows "Code already used" and creates no membership', async ()
   await phone.launch();
   await phone.signIn(secondResident);
 
-  await typeInto('Invitation code', code);
-  await pressControl('Join home');
+  await submitInviteCode(code);
 
   expect(await screen.findByText('Code already used')).toBeOnTheScreen();
   expect(await listDocuments('memberships', { userId: secondResident.userId })).toEqual([]);

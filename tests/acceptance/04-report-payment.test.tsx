@@ -2,23 +2,20 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createResidentWithHome, getDocument, listDocuments, office } from '../support';
 import { launchAs, pressControl } from '../support/phone';
+import { submitPaymentReport } from '../support/phone/flows';
 
 test('a reported payment is pending until the office approves it, then its notification leads to the receipt', async () => {
   const resident = await createResidentWithHome();
   const invoice = await office.issueInvoice({ unitId: resident.unitId, total: 1500 });
   const phone = await launchAs(resident);
 
-  await pressControl('Bills', 'tab');
-  await pressControl('Report payment');
-  await pressControl(/Attach slip/);
-  await pressControl('Choose from gallery');
-  await screen.findByText('Slip attached');
-  await pressControl('Submit ฿1,500.00');
+  await submitPaymentReport('฿1,500.00');
 
   expect(await screen.findByText('Submitted')).toBeOnTheScreen();
+  const [report] = await listDocuments('paymentReports', { unitId: resident.unitId });
+  expect(report).toMatchObject({ status: 'submitted', amount: 1500, invoiceIds: [invoice.id] });
   expect(await getDocument(`invoices/${invoice.id}`)).toMatchObject({ status: 'pending' });
 
-  const [report] = await listDocuments('paymentReports', { unitId: resident.unitId });
   await office.approvePaymentReport({ reportId: report.id });
   await pressControl('Back');
   await pressControl(/^Inbox/);
@@ -29,4 +26,5 @@ test('a reported payment is pending until the office approves it, then its notif
   await waitFor(() => expect(phone.fileExporter.viewPdf).toHaveBeenCalled());
   const pdf = await phone.cacheFiles.read(phone.fileExporter.viewPdf.mock.calls[0][0].name);
   expect(Buffer.from(pdf).subarray(0, 5).toString()).toBe('%PDF-');
+  expect(await getDocument(`invoices/${invoice.id}`)).toMatchObject({ status: 'paid', paidAmount: 1500 });
 });

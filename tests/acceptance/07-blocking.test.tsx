@@ -8,14 +8,14 @@ import { launchAs, pressControl, waitForAbsence } from '../support/phone';
 test('blocking a neighbour hides their posts, comments and messages for the blocker only', async () => {
   const blocker = await createResidentWithHome({ displayName: 'Anan' });
   const blocked = await createResidentWithHome({ projectId: blocker.projectId, displayName: 'Boon' });
-  const bystander = await createResidentWithHome({ projectId: blocker.projectId, displayName: 'Chai' });
+  const otherResident = await createResidentWithHome({ projectId: blocker.projectId, displayName: 'Chai' });
   const roomId = getRoomChatId(blocker.projectId);
   await createPosts(blocked, [{ text: 'Post by Boon' }]);
-  const [postId] = await createPosts(bystander, [{ text: 'Post by Chai' }]);
+  const [postId] = await createPosts(otherResident, [{ text: 'Post by Chai' }]);
   await createComments(postId, blocked, [{ text: 'Comment by Boon' }]);
-  await createComments(postId, bystander, [{ text: 'Comment by Chai' }]);
+  await createComments(postId, otherResident, [{ text: 'Comment by Chai' }]);
   await createMessages(roomId, blocked, [{ text: 'Message by Boon' }]);
-  await createMessages(roomId, bystander, [{ text: 'Message by Chai' }]);
+  await createMessages(roomId, otherResident, [{ text: 'Message by Chai' }]);
   await launchAs(blocker);
 
   await pressControl('Community', 'tab');
@@ -33,7 +33,7 @@ test('blocking a neighbour hides their posts, comments and messages for the bloc
   expect(screen.queryByText('Message by Boon')).toBeNull();
 
   await waitForDocument(`blocks/${getBlockId(blocker.userId, blocked.userId)}`);
-  await launchAs(bystander);
+  await launchAs(otherResident);
   await pressControl('Community', 'tab');
   expect(await screen.findByText('Post by Boon')).toBeOnTheScreen();
   await pressControl('2 comments');

@@ -10,12 +10,12 @@ test('with 18:00 to 19:00 approved, another unit cannot book 18:30 but can book 
   const otherUnit = await office.createUnit({ projectId, label: 'B-0407' });
   const facility = await office.createFacility({ projectId, name: 'Tennis court', slotMinutes: 30 });
   const dateKey = addDays(getDateKey(Date.now()), 2);
-  const getTime = (clockTime: string) => new Date(getBangkokTime(dateKey, clockTime)).toISOString();
+  const getIsoTime = (clockTime: string) => new Date(getBangkokTime(dateKey, clockTime)).toISOString();
   await office.createBooking({
     facilityId: facility.id,
     unitId: otherUnit.id,
-    start: getTime('18:00'),
-    end: getTime('19:00'),
+    start: getIsoTime('18:00'),
+    end: getIsoTime('19:00'),
   });
   await launchAs(resident);
 
@@ -25,7 +25,7 @@ test('with 18:00 to 19:00 approved, another unit cannot book 18:30 but can book 
 
   expect(await screen.findByRole('radio', { name: '18:30, taken' })).toBeDisabled();
   await expect(
-    resident.createBooking({ bookingId: createId(), facilityId: facility.id, unitId, start: getTime('18:30') }),
+    resident.createBooking({ bookingId: createId(), facilityId: facility.id, unitId, start: getIsoTime('18:30') }),
   ).rejects.toMatchObject({ details: { reason: 'booking_overlap' } });
 
   await pressControl('19:00', 'radio');

@@ -19,5 +19,6 @@ test('five wrong PINs sign the app out and show the sign-in screen', async () =>
 
   expect(await screen.findByText(/The PIN was wrong 5 times/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  // Only the session that createResidentWithHome opened on another device remains.
   expect(await listDocuments('sessions', { userId: resident.userId })).toMatchObject([{ id: resident.sessionId }]);
 });

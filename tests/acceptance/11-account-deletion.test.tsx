@@ -1,21 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { createId, createResidentWithHome, serverTimestamp } from '../support';
+import { createResidentWithHome } from '../support';
+import { createPosts } from '../support/community';
 import { launchAs, pressControl } from '../support/phone';
 
 test('deleting the account shows Welcome, and a neighbour sees its post as from "Former resident"', async () => {
   const author = await createResidentWithHome({ displayName: 'Niran P.' });
   const neighbour = await createResidentWithHome({ projectId: author.projectId });
-  await author.setDocument(`posts/${createId()}`, {
-    projectId: author.projectId,
-    authorId: author.userId,
-    authorName: author.displayName,
-    text: 'Moving boxes to give away',
-    photoKeys: [],
-    createdAt: serverTimestamp(),
-    hidden: false,
-    commentCount: 0,
-  });
+  await createPosts(author, [{ text: 'Moving boxes to give away' }]);
   await launchAs(author);
 
   await pressControl('Settings', 'tab');
