@@ -23,6 +23,7 @@ runScript(async () => {
       });
       addAbortListener(stopSignal, () => subprocess.kill());
       const [exitCode] = await once(subprocess, 'exit');
+      stopSignal.throwIfAborted();
       if (exitCode !== 0) console.error(`${command} failed. The emulators' log is ${paths.emulatorLogPath}`);
       return exitCode ?? 1;
     },

@@ -5,7 +5,9 @@ import path from 'node:path';
 
 import baseConfig from '../../../firebase.dev.json';
 import { DEMO_PROJECT_ID, LOOPBACK_HOST, type Ports } from '../../environment';
+import { readJson } from '../../office/emulator-client';
 import { ROOT_DIRECTORY, type StackPaths } from './paths';
+import { killProcessGroup } from './process-group';
 import { type Service, waitUntilReady } from './service';
 
 // `emulators:exec` shuts the emulators down when this script exits, which it does when our end of its stdin closes.
@@ -36,6 +38,12 @@ function createConfig(host: string, ports: Ports) {
   };
 }
 
+/** The CLI starts the Firestore JVM as the leader of another process group. */
+async function getFirestoreProcessId(hubPort: number): Promise<number> {
+  const { firestore } = await readJson(await fetch(`http://${LOOPBACK_HOST}:${hubPort}/emulators`));
+  return firestore.pid;
+}
+
 export async function startEmulators(host: string, ports: Ports, paths: StackPaths): Promise<Service> {
   const configPath = path.join(paths.bundleDirectory, 'firebase.json');
   await writeFile(configPath, JSON.stringify(createConfig(host, ports), null, 2));
@@ -59,7 +67,12 @@ export async function startEmulators(host: string, ports: Ports, paths: StackPat
       npm_config_offline: 'true',
     },
   });
-  const exited = once(subprocess, 'exit').then(() => new Error(`The emulators exited; see ${paths.emulatorLogPath}`));
+  const processGroupIds = subprocess.pid ? [subprocess.pid] : [];
+  const exited = once(subprocess, 'exit').then(([exitCode]) => {
+    // After a crash, the CLI's function processes and the JVM would keep running and hold their ports.
+    if (exitCode !== 0) processGroupIds.forEach(killProcessGroup);
+    return new Error(`The emulators exited; see ${paths.emulatorLogPath}`);
+  });
   await logFile.close();
   const close = () => {
     subprocess.stdin?.end();
@@ -73,7 +86,8 @@ export async function startEmulators(host: string, ports: Ports, paths: StackPat
       () => isLogged('Running script'),
       `The emulators did not start; see ${paths.emulatorLogPath}`,
     );
-    // The CLI only logs this failure and carries on without functions.
+    processGroupIds.push(await getFirestoreProcessId(ports.hub));
+    // The CLI only logs this failure and continues without functions.
     if (await isLogged('Failed to load function definition'))
       throw new Error(`The functions did not load; see ${paths.emulatorLogPath}`);
   } catch (error) {

@@ -3,11 +3,11 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 
 const REQUIRED_COMMANDS = [
-  { command: 'java', versionFlag: '-version', message: 'Java was not found. Install Java 21 or later.' },
+  { command: 'java', versionFlag: '-version', message: 'Java was not found. Install Java 17 or later.' },
   {
     command: 'firebase',
     versionFlag: '--version',
-    message: 'The Firebase CLI was not found. Install it with: npm install --global firebase-tools',
+    message: 'The Firebase CLI was not found. Install it with: npm install --global firebase-tools@14',
   },
 ];
 
