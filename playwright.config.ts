@@ -2,9 +2,8 @@ import { defineConfig } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { getPorts, LOOPBACK_HOST, TEST_PORT_OFFSET } from './dev/environment';
-
-const ports = getPorts(Number(process.env.CHAIKHA_PORT_OFFSET ?? TEST_PORT_OFFSET));
+import { LOOPBACK_HOST } from './dev/environment';
+import { ports } from './tests/support/emulators';
 
 function findChromium(): string {
   const candidates = (process.env.PATH ?? '')

@@ -25,3 +25,18 @@ export function getPorts(portOffset: number): Ports {
     Object.entries(DEVELOPMENT_PORTS).map(([name, port]) => [name, port + portOffset]),
   ) as Ports;
 }
+
+export interface EmulatorAddress {
+  host: string;
+  ports: Ports;
+}
+
+/** Returns the environment variables that point firebase-admin at the emulators; it has no option for that. */
+export function getAdminEnvironment({ host, ports }: EmulatorAddress) {
+  return {
+    FIRESTORE_EMULATOR_HOST: `${host}:${ports.firestore}`,
+    FIREBASE_AUTH_EMULATOR_HOST: `${host}:${ports.auth}`,
+    // Otherwise Google's auth library probes for a cloud metadata server.
+    METADATA_SERVER_DETECTION: 'none',
+  };
+}

@@ -3,10 +3,10 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 
-import { DEMO_PROJECT_ID } from '../environment';
+import { DEMO_PROJECT_ID, type EmulatorAddress, getAdminEnvironment } from '../environment';
 import type { OfficeContext } from './action';
 import * as actions from './actions';
-import { createEmulatorClient, type EmulatorAddress } from './emulator-client';
+import { createEmulatorClient } from './emulator-client';
 import { createMediaClient } from './media-client';
 
 type Actions = typeof actions;
@@ -15,10 +15,7 @@ type Actions = typeof actions;
 export type Office = { [Name in keyof Actions]: (input: Parameters<Actions[Name]>[1]) => ReturnType<Actions[Name]> };
 
 export function connectOffice(address: EmulatorAddress) {
-  // firebase-admin takes the emulators' addresses from the environment only.
-  process.env.FIRESTORE_EMULATOR_HOST = `${address.host}:${address.ports.firestore}`;
-  process.env.FIREBASE_AUTH_EMULATOR_HOST = `${address.host}:${address.ports.auth}`;
-  process.env.METADATA_SERVER_DETECTION = 'none';
+  Object.assign(process.env, getAdminEnvironment(address));
 
   const app = initializeApp({ projectId: DEMO_PROJECT_ID }, randomUUID());
   const firestore = getFirestore(app);

@@ -1,6 +1,7 @@
 import type { MediaKind, RefusalDetails } from '@chaikha/domain';
 import { randomUUID } from 'node:crypto';
 
+import { sendMediaRequest } from './emulator-client';
 import { OfficeError } from './office-error';
 
 export interface MediaScope {
@@ -15,17 +16,11 @@ export type MediaClient = ReturnType<typeof createMediaClient>;
 
 export function createMediaClient(functionsUrl: string, getIdToken: () => Promise<string>) {
   async function sendRequest(method: string, path: string, content?: Buffer): Promise<Response> {
-    const response = await fetch(`${functionsUrl}/media/${path}`, {
-      method,
-      headers: { Authorization: `Bearer ${await getIdToken()}`, 'Content-Type': 'application/octet-stream' },
-      body: content && new Uint8Array(content),
+    const url = `${functionsUrl}/media/${path}`;
+    return sendMediaRequest(method, url, await getIdToken(), content).catch((error: { details?: RefusalDetails }) => {
+      const reason = error.details?.reason;
+      throw reason ? new OfficeError(reason, `The media function refused the file: ${reason}.`) : error;
     });
-    if (response.ok) return response;
-
-    if (!response.headers.get('Content-Type')?.includes('json'))
-      throw new Error(`The media function answered ${method} with status ${response.status}.`);
-    const { reason } = (await response.json()) as RefusalDetails;
-    throw new OfficeError(reason, `The media function refused the file: ${reason}.`);
   }
 
   /** Returns the new file's key. */

@@ -4,9 +4,9 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { z } from 'zod';
 
-import type { MailInbox } from '../mail';
+import type { EmulatorAddress } from '../environment';
+import type { MailInbox } from '../mail/inbox';
 import { connectOffice, type Office } from './connect';
-import type { EmulatorAddress } from './emulator-client';
 import { FONT_PATHS } from './fonts';
 import { OfficeError } from './office-error';
 import { listProjects, loadEstate, VIEWS } from './views';

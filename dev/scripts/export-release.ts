@@ -1,4 +1,4 @@
-import { exportReleaseBundle } from './release-bundle';
+import { exportReleaseBundle } from './expo-export';
 
 const FORBIDDEN_SOURCES = [
   /^\/?(dev|tests|benchmarks)\//,
@@ -7,7 +7,8 @@ const FORBIDDEN_SOURCES = [
 ];
 
 for (const platform of ['android', 'ios'] as const) {
-  const { sources, bytecodeBytes, assetBytes } = exportReleaseBundle(platform);
+  const { sourceMap, bytecodeBytes, assetBytes } = exportReleaseBundle(platform);
+  const { sources } = sourceMap;
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCES.some((pattern) => pattern.test(source)));
   if (forbiddenSources.length > 0) {
     throw new Error(`The ${platform} release bundle contains ${forbiddenSources.join(', ')}.`);

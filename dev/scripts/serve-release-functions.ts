@@ -1,16 +1,14 @@
 // Serves the release entry of the functions as the Cloud Functions runtime would, for the release-entry test.
 // Start it with child_process.fork: it sends its origin to the parent, and exits when the parent disconnects.
-import express, { type RequestHandler } from 'express';
+import express from 'express';
 import type { AddressInfo } from 'node:net';
 
 import releaseFunctions from '../../functions/src';
 import { firestore } from '../../functions/src/core/database';
 import { LOOPBACK_HOST } from '../environment';
+import { createFunctionsRouter } from './functions-router';
 
-const app = express();
-
-const storeRawBody = (request: object, _response: unknown, rawBody: Buffer) => void Object.assign(request, { rawBody });
-app.use(express.json({ verify: storeRawBody }), express.raw({ type: '*/*', limit: '10mb', verify: storeRawBody }));
+const app = express().use(createFunctionsRouter(releaseFunctions));
 
 // The Firestore emulator sends its events only to the Functions emulator, so the test posts this one.
 app.post('/events/package-created/:packageId', async (request, response) => {
@@ -19,11 +17,6 @@ app.post('/events/package-created/:packageId', async (request, response) => {
   await releaseFunctions.onPackageCreated.run(event as Parameters<typeof releaseFunctions.onPackageCreated.run>[0]);
   response.json({});
 });
-
-for (const [name, handler] of Object.entries(releaseFunctions)) {
-  const { callableTrigger, httpsTrigger } = handler.__endpoint;
-  if (callableTrigger || httpsTrigger) app.use(`/${name}`, handler as unknown as RequestHandler);
-}
 
 const server = app.listen(0, LOOPBACK_HOST, () => {
   process.send?.(`http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`);

@@ -1,5 +1,5 @@
+import type { EmulatorAddress } from '../environment';
 import { connectOffice } from '../office/connect';
-import type { EmulatorAddress } from '../office/emulator-client';
 import { seedBills } from './bills';
 import { seedBookings } from './bookings';
 import { seedChats } from './chats';

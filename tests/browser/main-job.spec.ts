@@ -1,11 +1,11 @@
 import { MAX_IMAGE_BYTES } from '@chaikha/domain';
 import { expect, type Page } from '@playwright/test';
-import decodeQr from 'jsqr';
 import sharp from 'sharp';
 
 import { drawSlip } from '../../dev/seed/images/slip';
 import { createEmail, createEstate, createResidentWithHome, office, OFFICE_URL } from '../support';
 import { chooseFiles, signIn, test } from '../support/browser';
+import { decodeQr } from './decode-qr';
 
 const PHOTO_SIZE = { width: 3000, height: 4334 };
 const MIN_PHOTO_BYTES = 12_000_000;
@@ -64,7 +64,7 @@ async function submitSlip(page: Page, file: { name: string; mimeType: string; bu
   await expect(page.getByText('Submitted', { exact: true })).toBeVisible();
 }
 
-/** The slip's small QR stands for its legibility. */
+/** Decoding the slip's small QR checks that it is still legible. */
 async function expectCompressedSlipWithoutLocation(officePage: Page) {
   await officePage.getByRole('link', { name: 'Payment reports' }).click();
   const image = officePage.getByAltText('Transfer slip');
@@ -75,8 +75,7 @@ async function expectCompressedSlipWithoutLocation(officePage: Page) {
   const { format, exif } = await sharp(slip).metadata();
   expect({ format, exif }).toEqual({ format: 'jpeg', exif: undefined });
   expect(slip.byteLength).toBeLessThanOrEqual(MAX_IMAGE_BYTES);
-  const { data, info } = await sharp(slip).resize(720).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
-  expect(decodeQr(new Uint8ClampedArray(data), info.width, info.height)?.data).toMatch(/^DEMO/);
+  expect((await decodeQr(await sharp(slip).resize(720).png().toBuffer()))?.payload).toMatch(/^DEMO/);
 }
 
 test('a new resident signs in, joins a home, reports a payment with a 12 MB photo and opens the receipt', async ({
@@ -119,12 +118,17 @@ test('a new resident signs in, joins a home, reports a payment with a 12 MB phot
     await clickButton(page, /Approved/);
     await clickButton(page, 'View receipt');
     // Headless Chromium may have no PDF viewer, so the test reads the file that the app asks it to open.
-    await page.evaluate(() => {
-      window.open = (url) => Object.assign(window, { openedUrl: url });
+    const openedUrls = await page.evaluateHandle(() => {
+      const urls: string[] = [];
+      window.open = (url) => {
+        urls.push(String(url));
+        return window;
+      };
+      return urls;
     });
     await clickButton(page, 'View PDF');
-    await page.waitForFunction(() => 'openedUrl' in window);
-    const pdfText = await page.evaluate(async () => (await fetch((window as any).openedUrl)).text());
+    await page.waitForFunction((urls) => urls.length > 0, openedUrls);
+    const pdfText = await openedUrls.evaluate(async ([url]) => (await fetch(url)).text());
     expect(pdfText).toMatch(/^%PDF-[\s\S]+%%EOF\s*$/);
   });
 });

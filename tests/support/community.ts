@@ -7,7 +7,7 @@ interface Author {
   projectId: string;
 }
 
-/** Writes `items` past the rules, oldest first and one second apart, and resolves to their ids. */
+/** Writes `items` without the security rules, oldest first and one second apart, and resolves to their ids. */
 async function createContent(collectionPath: string, author: Author, defaultFields: object, items: object[]) {
   const documents = items.map((item, index) => ({
     id: createId(),

@@ -1,6 +1,6 @@
 import { SIGN_IN_CODE_LENGTH } from '@chaikha/domain';
 
-import type { InboxMessage } from '../../dev/mail';
+import type { InboxMessage } from '../../dev/mail/inbox';
 import { OFFICE_URL, readJson } from './emulators';
 import { waitUntil } from './wait';
 

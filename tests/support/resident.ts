@@ -10,8 +10,9 @@ import {
   type Role,
 } from '@chaikha/domain';
 
+import { sendMediaRequest } from '../../dev/office/emulator-client';
 import { connectDocuments, getDocument } from './documents';
-import { callFunction, exchangeCustomToken, FUNCTIONS_URL, readJson } from './emulators';
+import { callFunction, exchangeCustomToken, FUNCTIONS_URL } from './emulators';
 import { createEmail, createId } from './ids';
 import { createSlipJpeg, PHOTO_JPEG } from './images';
 import { createEstate, type Estate, office } from './office';
@@ -45,12 +46,7 @@ function bindCallables(idToken: string) {
 
 function bindMedia(idToken: string) {
   async function sendRequest(method: string, path: string, content?: Uint8Array) {
-    const response = await fetch(`${FUNCTIONS_URL}/media/${path}`, {
-      method,
-      headers: { Authorization: `Bearer ${idToken}`, 'Content-Type': 'application/octet-stream' },
-      body: content as BodyInit,
-    });
-    if (!response.ok) await readJson(response);
+    const response = await sendMediaRequest(method, `${FUNCTIONS_URL}/media/${path}`, idToken, content);
     return Buffer.from(await response.arrayBuffer());
   }
 

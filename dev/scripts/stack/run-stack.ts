@@ -1,7 +1,7 @@
 import { mkdir, rm } from 'node:fs/promises';
 
 import { getPorts, LOOPBACK_HOST, type Ports } from '../../environment';
-import { startMailInbox } from '../../mail';
+import { startMailInbox } from '../../mail/inbox';
 import { startOfficeServer } from '../../office/server';
 import { startEmulators } from './emulators';
 import { startExpo } from './expo';

@@ -1,1 +1,0 @@
-export { type InboxMessage, type MailInbox, startMailInbox } from './inbox';
