@@ -1,3 +1,4 @@
+export * from './client-id';
 export * from './context';
 export type * from './push';
 export * from './required-context';

@@ -81,6 +81,8 @@ export interface SystemActions {
   openSettings(): Promise<void>;
   copyText(text: string): Promise<void>;
   playHaptic(type: 'success' | 'error'): void;
+  /** Sets the appearance of what the system draws for the app: the keyboard, pickers and the share sheet. */
+  setAppearance(appearance: 'system' | 'light' | 'dark'): void;
 }
 
 export interface Brightness {
@@ -88,7 +90,8 @@ export interface Brightness {
   maximize(): Promise<() => Promise<void>>;
 }
 
-export type BiometricType = 'face' | 'fingerprint';
+/** `any` is for an Android phone with several sensors, which does not reveal which of them is enrolled. */
+export type BiometricType = 'face' | 'fingerprint' | 'any';
 
 export interface Biometrics {
   /** Resolves to null when biometrics are unavailable or not enrolled. */

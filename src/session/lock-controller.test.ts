@@ -17,7 +17,7 @@ async function restoreLock(storedRecord: string | null) {
   await rehydration;
   store.dispatch(signedIn({ userId: 'user', sessionId: 'session', deviceId: 'device' }));
   const signOut = jest.fn(async () => {});
-  const lock = createLockController({ services: phone as any, store, signOut });
+  const lock = createLockController({ services: phone, store, signOut });
   await lock.restore();
   return { lock, phone, store, signOut };
 }
@@ -45,7 +45,7 @@ describe('the stored record', () => {
     });
   });
 
-  test('signs out without unlocking when it is damaged', async () => {
+  test('signs out without unlocking when it is corrupt', async () => {
     const { lock, signOut } = await restoreLock('{"version":1,"mo');
 
     expect(lock.isLocked.get()).toBe(true);
@@ -66,7 +66,7 @@ describe('the stored record', () => {
 describe('the attempt limit', () => {
   const createRecord = (failureCount: number) => JSON.stringify({ ...JSON.parse(VERSION_1_RECORD), failureCount });
 
-  test('starts again after a correct fifth PIN', async () => {
+  test('is reset by a correct fifth PIN', async () => {
     const { lock, signOut } = await restoreLock(createRecord(4));
 
     await lock.unlockWithPin(PIN);
@@ -100,11 +100,27 @@ describe('the attempt limit', () => {
   });
 });
 
+describe('the app-switcher preview', () => {
+  test('is hidden from launch while the lock is on', async () => {
+    const { phone } = await restoreLock(VERSION_1_RECORD);
+
+    expect(phone.screenPrivacy.setAppSwitcherHidden).toHaveBeenLastCalledWith(true);
+  });
+
+  test('is shown again after a sign-out', async () => {
+    const { phone, store } = await restoreLock(VERSION_1_RECORD);
+
+    store.dispatch(signedOut('requested'));
+
+    expect(phone.screenPrivacy.setAppSwitcherHidden).toHaveBeenLastCalledWith(false);
+  });
+});
+
 describe('the background timeout', () => {
   test.each([
     ['just under 5 minutes', 5 * MINUTE_MS - 1, 5 * MINUTE_MS - 1, false],
     ['5 minutes', 5 * MINUTE_MS, 5 * MINUTE_MS, true],
-    ['an hour during which the monotonic clock slept', 60 * MINUTE_MS, 1000, true],
+    ['an hour during which the phone slept', 60 * MINUTE_MS, 1000, true],
     ['a minute, with the clock set back an hour', -59 * MINUTE_MS, MINUTE_MS, true],
     ['10 minutes, with the clock set back 8', 2 * MINUTE_MS, 10 * MINUTE_MS, true],
     ['a minute, with a clock correction of a second', MINUTE_MS - 1000, MINUTE_MS, false],

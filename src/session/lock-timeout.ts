@@ -7,7 +7,7 @@ const CLOCK_DRIFT_TOLERANCE_MS = 2000;
 export interface ClockReading {
   /** Counts the time that the phone sleeps, but the user can set it. */
   wallTime: number;
-  /** Cannot be set, but may stop while the phone sleeps. */
+  /** Cannot be set, but stops while the phone sleeps, as does expo-device's uptime. */
   monotonicTime: number;
 }
 
@@ -15,7 +15,10 @@ export function readClocks(): ClockReading {
   return { wallTime: Date.now(), monotonicTime: performance.now() };
 }
 
-/** Whether the timeout has elapsed between two readings, or the wall clock was set back and cannot tell. */
+/**
+ * Whether the timeout has elapsed between `start` and `end`, or the wall clock was set back in between. A change
+ * smaller than the time that the phone slept cannot be detected.
+ */
 export function hasLockTimedOut(start: ClockReading, end: ClockReading): boolean {
   const wallDurationMs = end.wallTime - start.wallTime;
   const monotonicDurationMs = end.monotonicTime - start.monotonicTime;

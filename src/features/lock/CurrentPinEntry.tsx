@@ -14,7 +14,7 @@ interface CurrentPinEntryProps {
   onSubmit(pin: string): Promise<boolean>;
 }
 
-/** Asks for the stored PIN, with the remaining attempts and the way out for a user who has forgotten it. */
+/** Asks for the stored PIN, with the remaining attempts and a sign-out for a user who has forgotten it. */
 export function CurrentPinEntry({ onSubmit, ...props }: CurrentPinEntryProps) {
   const { t } = useTranslation();
   const { lockController, sessionController } = useRuntime();

@@ -8,14 +8,14 @@ import { useRuntime } from '@/session';
 import { CurrentPinEntry } from './CurrentPinEntry';
 import { useEnrolledBiometric, useLockMode } from './lock-hooks';
 
-const BIOMETRIC_ICONS = { face: 'scan-outline', fingerprint: 'finger-print' } as const;
+const BIOMETRIC_ICONS = { face: 'scan-outline', fingerprint: 'finger-print', any: 'finger-print' } as const;
 
 function exitApp() {
   BackHandler.exitApp();
   return true;
 }
 
-/** Keeps the keyboard and Android's Back button from the screens underneath, which a link can still change. */
+/** Blocks the keyboard and Android's Back button for the screens under the lock, which a link can still change. */
 function useInputCapture() {
   const pathname = usePathname();
 
@@ -45,7 +45,7 @@ export function LockScreen() {
 
   function showBiometricPrompt() {
     const labels = { prompt: t('lock.biometric.unlockPrompt'), cancel: t('lock.biometric.usePin') };
-    // After any failure the keypad is still there.
+    // A failure needs no message, since the keypad remains as the fallback.
     void Promise.allSettled([lockController.unlockWithBiometrics(labels)]);
   }
 

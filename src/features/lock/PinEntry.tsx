@@ -64,7 +64,7 @@ export function PinEntry({ title, hint, extraKey, onSubmit, children }: PinEntry
         {title}
       </AppText>
       <PinDots value={digits} onChangeText={changeDigits} />
-      <View style={[styles.status, !isCompact && styles.spaciousStatus]}>
+      <View style={[styles.status, !isCompact && styles.regularStatus]}>
         {isSubmitting ? (
           <ActivityIndicator aria-label={t('common.loading')} size={20} color={colors.onHeaderMuted} />
         ) : (
@@ -88,7 +88,7 @@ export function PinEntry({ title, hint, extraKey, onSubmit, children }: PinEntry
 const styles = StyleSheet.create({
   title: { marginTop: spacing.md },
   status: { minHeight: typography.body.lineHeight, marginBottom: spacing.lg },
-  spaciousStatus: { marginTop: spacing.xs, marginBottom: spacing.xxl },
+  regularStatus: { marginTop: spacing.xs, marginBottom: spacing.xxl },
   footer: { marginTop: spacing.lg },
   compactFooter: { marginTop: spacing.sm },
 });

@@ -1,2 +1,2 @@
-export { useLockModeLabel } from './lock-hooks';
+export { useLockMode, useLockModeLabel } from './lock-hooks';
 export { LockGate } from './LockGate';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { type BiometricType, useServices } from '@/services';
 import { useIsAppVisible, useRuntime } from '@/session';
 
-const APPLE_BIOMETRIC_NAMES = { face: 'faceId', fingerprint: 'touchId' } as const;
+const APPLE_BIOMETRIC_NAMES = { face: 'faceId', fingerprint: 'touchId', any: 'any' } as const;
 
 export function useLockMode(): LockMode {
   const { record } = useRuntime().lockController;
@@ -19,7 +19,7 @@ export function useEnrolledBiometric() {
   const isAppVisible = useIsAppVisible();
   const [type, setType] = useState<BiometricType | null>();
 
-  // Read again after a trip to the phone's settings.
+  // The enrolment can change in the phone's settings while the app is in the background.
   useEffect(() => void biometrics.getEnrolledType().then(setType, () => setType(null)), [biometrics, isAppVisible]);
 
   const nameKey = type && (device.platform === 'ios' ? APPLE_BIOMETRIC_NAMES[type] : type);

@@ -6,6 +6,7 @@ export const biometrics: Biometrics = {
   async getEnrolledType() {
     if (!(await LocalAuthentication.isEnrolledAsync())) return null;
     const types = await LocalAuthentication.supportedAuthenticationTypesAsync();
+    if (types.length > 1) return 'any';
     return types.includes(LocalAuthentication.AuthenticationType.FINGERPRINT) ? 'fingerprint' : 'face';
   },
 

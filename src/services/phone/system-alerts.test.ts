@@ -24,7 +24,7 @@ test.each([
   { status: 'denied', canAskAgain: false, expected: 'denied' },
   { status: 'granted', canAskAgain: true, expected: 'granted' },
 ])('reports status $status with canAskAgain $canAskAgain as $expected', async ({ expected, ...response }) => {
-  jest.mocked(Notifications.getPermissionsAsync).mockResolvedValue(response as any);
+  jest.mocked(Notifications.getPermissionsAsync).mockResolvedValue(response);
 
   expect(await createSystemAlerts().getPermission()).toBe(expected);
 });

@@ -7,7 +7,7 @@ const CHANNEL_ID = 'inbox';
 
 function convertPermission({ status, canAskAgain }: Notifications.NotificationPermissionsStatus): AlertPermission {
   if (status === 'granted') return 'granted';
-  // Android 13 and later report `denied` before the first request, so `status` cannot tell the two apart.
+  // Android 13 and later report `denied` before the first request, so only `canAskAgain` identifies a refusal.
   return canAskAgain ? 'undetermined' : 'denied';
 }
 

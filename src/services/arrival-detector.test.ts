@@ -1,6 +1,4 @@
-import type { Notification } from '@chaikha/domain';
-
-import { createArrivalDetector } from './inbox-push-gateway';
+import { createArrivalDetector } from './arrival-detector';
 
 const QUERY_LIMIT = 3;
 
@@ -8,7 +6,7 @@ const QUERY_LIMIT = 3;
 function detectArrivalTimes(...results: number[][]): number[][] {
   const detectArrivals = createArrivalDetector(QUERY_LIMIT);
   return results.map((times) => {
-    const rows = times.map((createdAt) => ({ id: String(createdAt), createdAt }) as Notification);
+    const rows = times.map((createdAt) => ({ id: String(createdAt), createdAt }));
     return detectArrivals(rows).map(({ createdAt }) => createdAt);
   });
 }
