@@ -70,10 +70,10 @@ test.each([
   ['truncated', (json: string) => json.slice(0, -40)],
   ['of another version', (json: string) => json.replace(/"version":\d+/, '"version":0')],
   ['of another user', (json: string) => json.replace(/"userId":"\w+"/, '"userId":"other"')],
-])('a cache that is %s is not shown', async (_name, damageCache) => {
+])('a cache that is %s is not shown', async (_name, corruptCache) => {
   allowConsoleMessage(/query cache could not be read/);
   const { phone } = await prepareCachedPhone();
-  phone.storage.items.set(CACHE_KEY, damageCache(phone.storage.items.get(CACHE_KEY)));
+  phone.storage.items.set(CACHE_KEY, corruptCache(phone.storage.items.get(CACHE_KEY)));
   phone.setOnline(false);
 
   await phone.launch();

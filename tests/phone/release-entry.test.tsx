@@ -23,10 +23,9 @@ import {
   postJson,
   updateDocument,
   waitForDocuments,
-  waitForSignInCode,
   waitUntil,
 } from '../support';
-import { pressControl, typeInto } from '../support/phone';
+import { signUpWithEmailedCode, submitInviteCode, submitPaymentReport } from '../support/phone/flows';
 import { registerRunningApp } from '../support/phone/running-app';
 import { prepareLaunch } from '../support/phone/system-events';
 import { startReleaseFunctions } from './release-support/release-functions';
@@ -65,34 +64,15 @@ async function logPackageWithPhoto({ unitId, userId }: { unitId: string; userId:
   return id;
 }
 
-async function signInAndJoinHome(unitId: string) {
-  const email = createEmail();
-  await pressControl('Sign in');
-  await typeInto('E-mail address', email);
-  await pressControl('Send code');
-  await typeInto('Sign-in code', await waitForSignInCode(email));
-  await typeInto('Display name', 'Mali S.');
-  await pressControl('Continue');
-  await typeInto('Invitation code', (await office.issueInviteCode({ unitId })).code);
-  await pressControl('Join home');
-}
-
-async function reportPaymentWithSlip(slip: Buffer) {
-  const asset = { uri: 'file:///picker/slip', width: 600, height: 800 };
-  fileContentByUri.set(asset.uri, slip);
+function setGalleryPhoto(content: Buffer) {
+  const asset = { uri: 'file:///picker/photo', width: 600, height: 800 };
+  fileContentByUri.set(asset.uri, content);
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets: [asset] });
-  await pressControl('Bills', 'tab');
-  await pressControl('Report payment');
-  await pressControl(/Attach slip/);
-  await pressControl('Choose from gallery');
-  await screen.findByText('Slip attached');
-  await pressControl('Submit ฿1,500.00');
-  await screen.findByText('Submitted');
 }
 
 async function tapSystemNotification(request: object) {
   const [handleResponse] = jest.mocked(addNotificationResponseReceivedListener).mock.lastCall!;
-  await act(async () => handleResponse({ notification: { request } } as any));
+  await act(async () => handleResponse({ notification: { request } }));
 }
 
 beforeAll(async () => {
@@ -109,16 +89,19 @@ test('fails at startup without a configuration variable, and names it', () => {
   expect(() => jest.isolateModules(loadReleaseEntry)).toThrow('set EXPO_PUBLIC_FIREBASE_PROJECT_ID when building');
 });
 
-test('the release entries carry a resident through sign-in, a payment report and a package notification', async () => {
+test('the release entries handle sign-in, a payment report and a package notification', async () => {
   const housemate = await createResidentWithHome();
   const { unitId } = housemate;
   await office.issueInvoice({ unitId, total: 1500, isImported: true });
   const packageId = await logPackageWithPhoto(housemate);
   const slip = createSlipJpeg();
+  setGalleryPhoto(slip);
   launchReleaseApp();
 
-  await signInAndJoinHome(unitId);
-  await reportPaymentWithSlip(slip);
+  await signUpWithEmailedCode(createEmail());
+  await submitInviteCode((await office.issueInviteCode({ unitId })).code);
+  await submitPaymentReport('฿1,500.00');
+  await screen.findByText('Submitted');
 
   const [{ slipKey }] = await listDocuments('paymentReports', { unitId });
   const download = await connectOfficeMedia().downloadFile(slipKey);

@@ -48,11 +48,11 @@ jest.mock('expo-image-manipulator', () => {
 });
 
 jest.mock('expo-file-system', () => {
-  const joinUri = (parts: any[]) => parts.map((part) => part.uri ?? part).join('/');
+  const joinUri = (parts) => parts.map((part) => part.uri ?? part).join('/');
 
   class File {
     uri: string;
-    constructor(...parts: any[]) {
+    constructor(...parts) {
       this.uri = joinUri(parts);
     }
     get name() {
@@ -76,7 +76,7 @@ jest.mock('expo-file-system', () => {
   class Directory {
     uri: string;
     exists = false;
-    constructor(...parts: any[]) {
+    constructor(...parts) {
       this.uri = joinUri(parts);
     }
     create = () => (this.exists = true);

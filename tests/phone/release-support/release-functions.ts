@@ -3,7 +3,7 @@ import { fork } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import path from 'node:path';
 
-import { DEMO_PROJECT_ID, LOOPBACK_HOST } from '../../../dev/environment';
+import { DEMO_PROJECT_ID, getAdminEnvironment, LOOPBACK_HOST } from '../../../dev/environment';
 import { ports } from '../../support';
 
 const DEPLOYED_ORIGIN = `https://${FUNCTIONS_REGION}-${DEMO_PROJECT_ID}.cloudfunctions.net`;
@@ -18,9 +18,7 @@ export async function startReleaseFunctions() {
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     env: {
       GCLOUD_PROJECT: DEMO_PROJECT_ID,
-      FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,
-      FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.auth}`,
-      METADATA_SERVER_DETECTION: 'none',
+      ...getAdminEnvironment({ host: LOOPBACK_HOST, ports }),
       CHAIKHA_SMTP_URL: `smtp://${LOOPBACK_HOST}:${ports.smtp}`,
       CHAIKHA_HASH_KEY: randomBytes(16).toString('hex'),
       CHAIKHA_MAIL_FROM: 'chaikha@example.com',

@@ -9,12 +9,12 @@ export function getDeliveredCount(collectionPath: string): number {
   return firestoreUsage.deliveredPaths.filter((path) => path === collectionPath).length;
 }
 
-export function wrapOnSnapshot(onSnapshot: any) {
-  return (reference: any, options: unknown, observer: any, onError?: unknown) => {
+export function wrapOnSnapshot(onSnapshot) {
+  return (reference, options: unknown, observer, onError?: unknown) => {
     const { next, error } = typeof observer === 'function' ? { next: observer, error: onError } : observer;
     const deliveredVersions = new Map<string, string>();
 
-    function recordSnapshot(snapshot: any) {
+    function recordSnapshot(snapshot) {
       if (snapshot.metadata.fromCache || snapshot.metadata.hasPendingWrites) return;
       if (snapshot.empty && deliveredVersions.size === 0) {
         deliveredVersions.set('', '');
@@ -29,7 +29,7 @@ export function wrapOnSnapshot(onSnapshot: any) {
     }
 
     const unsubscribe = onSnapshot(reference, options, {
-      next(snapshot: any) {
+      next(snapshot) {
         recordSnapshot(snapshot);
         next(snapshot);
       },

@@ -3,7 +3,7 @@ import { waitUntil } from '../wait';
 
 type Fault = 'drop_request' | 'drop_response' | 'hang';
 
-const { fetch: nodeFetch, XMLHttpRequest: NodeXhr, ...nodeClasses } = (globalThis as any).nodeNetwork;
+const { fetch: nodeFetch, XMLHttpRequest: NodeXhr, ...nodeClasses } = globalThis.nodeNetwork;
 
 let faults: { urlPart: string; fault: Fault; remainingCount: number }[] = [];
 const openRequests = new Set<{ abort(): void; isListenRequest: boolean }>();
@@ -11,14 +11,14 @@ const openRequests = new Set<{ abort(): void; isListenRequest: boolean }>();
 /** The URL of every request since the test began. */
 export const requestedUrls: string[] = [];
 
-/** Applies `fault` to the next `count` requests whose URL contains `urlPart`. Returns the function that lifts it. */
+/** Applies `fault` to the next `count` requests whose URL contains `urlPart`. Returns the function that removes it. */
 export function injectFault(urlPart: string, fault: Fault, count = 1) {
   const entry = { urlPart, fault, remainingCount: count };
   faults.push(entry);
   return () => void (entry.remainingCount = 0);
 }
 
-function takeFault(url: string): Fault | undefined {
+function consumeFault(url: string): Fault | undefined {
   requestedUrls.push(url);
   const entry = faults.find(({ urlPart, remainingCount }) => remainingCount > 0 && url.includes(urlPart));
   if (entry) entry.remainingCount--;
@@ -26,7 +26,7 @@ function takeFault(url: string): Fault | undefined {
 }
 
 async function fetchWithFaults(url: string, options?: RequestInit) {
-  const fault = takeFault(String(url));
+  const fault = consumeFault(String(url));
   if (fault === 'hang') return new Promise(() => {});
   if (fault === 'drop_request') throw new TypeError('Network request failed');
   const response = await nodeFetch(url, options);
@@ -37,20 +37,20 @@ async function fetchWithFaults(url: string, options?: RequestInit) {
 /** Firestore's listeners, writes (`/Write/channel`) and transactions (`:commit`) use XMLHttpRequest. */
 class XhrWithFaults extends NodeXhr {
   open(method: string, url: string, ...options: unknown[]) {
-    this.fault = takeFault(url);
+    this.fault = consumeFault(url);
     this.isListenRequest = method === 'POST' && url.includes('/Listen/channel');
     super.open(method, url, ...options);
   }
 
   send(body: unknown) {
     if (this.fault === 'hang') return;
-    openRequests.add(this as any);
-    this.addEventListener('loadend', () => openRequests.delete(this as any));
+    openRequests.add(this);
+    this.addEventListener('loadend', () => openRequests.delete(this));
     super.send(body || null);
     if (this.fault === 'drop_request') this._request.destroy(new Error('The request was dropped.'));
   }
 
-  _onHttpResponse(request: any, response: any) {
+  _onHttpResponse(request, response) {
     if (this.fault !== 'drop_response') return super._onHttpResponse(request, response);
     response.resume();
     this._onHttpRequestError(request, new Error('The response was dropped.'));

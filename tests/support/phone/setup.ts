@@ -19,7 +19,7 @@ configure({ asyncUtilTimeout: Number(process.env.SCREEN_TIMEOUT_MS ?? 45_000) })
 
 beforeEach(() => {
   // Listeners update the screen at any moment, as on a phone, so updates cannot be wrapped in act().
-  (globalThis as any).IS_REACT_ACT_ENVIRONMENT = false;
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
 afterEach(async () => {

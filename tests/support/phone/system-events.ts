@@ -2,8 +2,8 @@ import { act } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { AppState, type AppStateStatus, BackHandler, Linking } from 'react-native';
 
-function captureListeners(emitter: any) {
-  const subscriptions = new Set<{ type: string; listener: (event?: any) => unknown }>();
+function captureListeners(emitter) {
+  const subscriptions = new Set<{ type: string; listener: (event?: unknown) => unknown }>();
   emitter.addEventListener = (type: string, listener: () => unknown) => {
     const subscription = { type, listener };
     subscriptions.add(subscription);
@@ -17,13 +17,13 @@ const getLinkListeners = captureListeners(Linking);
 const getBackListeners = captureListeners(BackHandler);
 
 export function prepareLaunch(launchUrl: string) {
-  (AppState as any).currentState = 'active';
+  AppState.currentState = 'active';
   jest.mocked(getLinkingURL).mockReturnValue(launchUrl);
   jest.mocked(Linking.getInitialURL).mockResolvedValue(launchUrl);
 }
 
 export function setAppState(state: AppStateStatus) {
-  (AppState as any).currentState = state;
+  AppState.currentState = state;
   act(() => getAppStateListeners('change').forEach((listener) => listener(state)));
 }
 

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { View } from 'react-native';
 
-import type { DateTimePickerProps, PickedPhoto, Services } from '@/services';
+import type { DateTimePickerProps, PickedPhoto } from '@/services';
 
 import { createMemoryFileStore } from '../../../dev/client/memory-file-store';
 import { createSlipJpeg } from '../images';
@@ -60,7 +60,7 @@ function createConnectivity() {
   };
 }
 
-/** Everything of a phone that outlives a launch. The functions are Jest mocks, to assert on or to override. */
+/** The device services, whose state persists across launches. The functions are Jest mocks, to assert on or to override. */
 export function createDeviceDoubles(platform: string) {
   const restoreBrightness = jest.fn(async () => {});
   return {
@@ -75,29 +75,30 @@ export function createDeviceDoubles(platform: string) {
       appVersion: '1.0.0',
       locale: 'en',
       getRandomBytes: randomBytes,
-    } as Services['device'],
+    },
     photoPicker: {
-      pick: jest.fn<any, any>(async () => [createPickedPhoto()]),
-      recoverInterruptedPick: jest.fn<any, any>(async () => []),
+      pick: jest.fn(async () => [createPickedPhoto()]),
+      recoverInterruptedPick: jest.fn(async () => []),
     },
     fileExporter: {
-      viewPdf: jest.fn<any, any>(async () => {}),
-      share: jest.fn<any, any>(async () => {}),
-      saveToFiles: jest.fn<any, any>(async () => 'saved'),
-      saveToGallery: jest.fn<any, any>(async () => 'saved'),
+      viewPdf: jest.fn(async () => {}),
+      share: jest.fn(async () => {}),
+      saveToFiles: jest.fn(async () => 'saved'),
+      saveToGallery: jest.fn(async () => 'saved'),
     },
     system: {
-      openUrl: jest.fn<any, any>(async () => {}),
+      openUrl: jest.fn(async () => {}),
       openSettings: jest.fn(async () => {}),
-      copyText: jest.fn<any, any>(async () => {}),
+      copyText: jest.fn(async () => {}),
       playHaptic: jest.fn(),
+      setAppearance: jest.fn(),
     },
     brightness: { maximize: jest.fn(async () => restoreBrightness), restore: restoreBrightness },
     biometrics: {
-      getEnrolledType: jest.fn<any, any>(async () => null),
-      authenticate: jest.fn<any, any>(async () => true),
+      getEnrolledType: jest.fn(async () => null),
+      authenticate: jest.fn(async () => true),
     },
-    screenPrivacy: { setAppSwitcherHidden: jest.fn<any, any>(async () => {}) },
+    screenPrivacy: { setAppSwitcherHidden: jest.fn(async () => {}) },
     ...createPushDoubles(),
     DateTimePicker: TestDateTimePicker,
   };

@@ -32,7 +32,7 @@ export function createPhone({ createPushGateway }: PhoneOptions = {}) {
   // Firebase Auth files its stored user under the app's name.
   const appName = createId();
   let services: Services;
-  let liftNetworkFaults: (() => void)[] = [];
+  let networkFaultRemovers: (() => void)[] = [];
 
   return {
     ...doubles,
@@ -42,7 +42,7 @@ export function createPhone({ createPushGateway }: PhoneOptions = {}) {
     async launch(launchUrl = 'chaikha:///') {
       await closeApp();
       const firebaseApp = initializeApp(DEMO_FIREBASE_OPTIONS, appName);
-      // xhr2 cannot stream a response. The SDK's detection of that needs an exact clock, which setPhoneClock takes away.
+      // xhr2 cannot stream a response. The SDK's detection of that needs an exact clock, and setPhoneClock fakes it.
       initializeFirestore(firebaseApp, { experimentalForceLongPolling: true });
       const backend = createBackend(firebaseApp, getReactNativePersistence(createAuthStorage(doubles.secureStorage)));
       const pushGateway = createPushGateway?.(backend, doubles.pushGateway) ?? doubles.pushGateway;
@@ -60,9 +60,11 @@ export function createPhone({ createPushGateway }: PhoneOptions = {}) {
 
     /** Also fails the app's requests. The test's own office and database calls keep working. */
     setOnline(isOnline: boolean) {
-      liftNetworkFaults.forEach((liftFault) => liftFault());
+      networkFaultRemovers.forEach((removeFault) => removeFault());
       const appUrlParts = [`${ports.auth}/`, `${ports.functions}/`, '/channel'];
-      liftNetworkFaults = isOnline ? [] : appUrlParts.map((urlPart) => injectFault(urlPart, 'drop_request', Infinity));
+      networkFaultRemovers = isOnline
+        ? []
+        : appUrlParts.map((urlPart) => injectFault(urlPart, 'drop_request', Infinity));
       doubles.connectivity.setConnected(isOnline);
     },
 
