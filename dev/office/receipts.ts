@@ -2,7 +2,8 @@ import { formatBangkokTime, type Invoice, projectSchema, unitSchema } from '@cha
 import type { Transaction } from 'firebase-admin/firestore';
 import { randomInt } from 'node:crypto';
 
-import { type OfficeContext, parseDocument } from './action';
+import type { OfficeContext } from './action';
+import { parseDocument } from './documents';
 import { renderReceiptPdf } from './receipt-pdf';
 
 interface ReceiptDraft {

@@ -7,9 +7,10 @@ import { z } from 'zod';
 import type { EmulatorAddress } from '../environment';
 import type { MailInbox } from '../mail/inbox';
 import { connectOffice, type Office } from './connect';
+import { listProjects, loadEstate } from './estate';
 import { FONT_PATHS } from './fonts';
 import { OfficeError } from './office-error';
-import { listProjects, loadEstate, VIEWS } from './views';
+import { VIEWS } from './views';
 
 interface OfficeServerOptions extends EmulatorAddress {
   mailInbox: Pick<MailInbox, 'listMessages'>;
@@ -18,9 +19,13 @@ interface OfficeServerOptions extends EmulatorAddress {
 // Four photos of 2 MB each, in base64.
 const MAX_REQUEST_SIZE = '12mb';
 
+function formatIssue({ path: fieldPath, message }: z.core.$ZodIssue): string {
+  return fieldPath.length > 0 ? `${fieldPath.join('.')}: ${message}` : message;
+}
+
 const sendError: ErrorRequestHandler = (error: Error & { status?: number }, _request, response, _next) => {
   if (error instanceof z.ZodError) {
-    response.status(400).json({ reason: 'invalid_input', message: z.prettifyError(error) });
+    response.status(400).json({ reason: 'invalid_input', message: error.issues.map(formatIssue).join('\n') });
   } else if (error instanceof OfficeError) {
     response.status(409).json({ reason: error.reason, message: error.message });
   } else {

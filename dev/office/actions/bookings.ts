@@ -9,7 +9,9 @@ import {
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { defineAction, isImportedSchema, newIdSchema, parseDocument, requiredTextSchema, timeSchema } from '../action';
+import { defineAction } from '../action';
+import { parseDocument } from '../documents';
+import { isImportedSchema, newIdSchema, requiredTextSchema, timeSchema } from '../input-schemas';
 import { OfficeError } from '../office-error';
 
 export const createFacility = defineAction(

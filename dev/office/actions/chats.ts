@@ -2,15 +2,9 @@ import { documentIdSchema, getOfficeChatId, getRoomChatId, isBlankText, MAX_TEXT
 import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import {
-  defineAction,
-  isImportedSchema,
-  newIdSchema,
-  type OfficeContext,
-  photosSchema,
-  requireDocument,
-  timeSchema,
-} from '../action';
+import { defineAction, type OfficeContext } from '../action';
+import { requireDocument } from '../documents';
+import { isImportedSchema, newIdSchema, photosSchema, timeSchema } from '../input-schemas';
 import type { MediaScope } from '../media-client';
 import { OfficeError } from '../office-error';
 

@@ -9,7 +9,9 @@ import {
 import { randomInt } from 'node:crypto';
 import { z } from 'zod';
 
-import { defineAction, newIdSchema, requireDocument, requiredTextSchema, timeSchema } from '../action';
+import { defineAction } from '../action';
+import { requireDocument } from '../documents';
+import { newIdSchema, requiredTextSchema, timeSchema } from '../input-schemas';
 
 // Without 0, O, 1, I and L, which residents misread on a printed letter.
 const INVITE_CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';

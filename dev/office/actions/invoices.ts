@@ -10,7 +10,9 @@ import {
 } from '@chaikha/domain';
 import { z } from 'zod';
 
-import { defineAction, isImportedSchema, newIdSchema, parseDocument, requiredTextSchema } from '../action';
+import { defineAction } from '../action';
+import { parseDocument } from '../documents';
+import { isImportedSchema, newIdSchema, requiredTextSchema } from '../input-schemas';
 import { OfficeError } from '../office-error';
 
 const PAYMENT_TERM_DAYS = 14;

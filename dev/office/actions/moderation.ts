@@ -2,8 +2,9 @@ import { documentIdSchema } from '@chaikha/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { defineAction, requireDocument } from '../action';
+import { defineAction } from '../action';
 import { type ContentTarget, getContentPath } from '../content-path';
+import { requireDocument } from '../documents';
 
 const targetSchema = z.object({
   projectId: documentIdSchema,

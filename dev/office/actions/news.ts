@@ -1,7 +1,8 @@
 import { announcementSchema, documentIdSchema } from '@chaikha/domain';
 import { z } from 'zod';
 
-import { defineAction, isImportedSchema, newIdSchema, requiredTextSchema, timeOrNowSchema } from '../action';
+import { defineAction } from '../action';
+import { isImportedSchema, newIdSchema, requiredTextSchema, timeOrNowSchema } from '../input-schemas';
 
 export const publishAnnouncement = defineAction(
   z.object({

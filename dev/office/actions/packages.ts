@@ -2,14 +2,8 @@ import { documentIdSchema, PICKUP_TOKEN_LENGTH } from '@chaikha/domain';
 import { randomBytes } from 'node:crypto';
 import { z } from 'zod';
 
-import {
-  defineAction,
-  isImportedSchema,
-  newIdSchema,
-  photosSchema,
-  requiredTextSchema,
-  timeOrNowSchema,
-} from '../action';
+import { defineAction } from '../action';
+import { isImportedSchema, newIdSchema, photosSchema, requiredTextSchema, timeOrNowSchema } from '../input-schemas';
 import { OfficeError } from '../office-error';
 
 export const logPackage = defineAction(

@@ -9,14 +9,9 @@ import {
 import { type DocumentSnapshot, FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import {
-  defineAction,
-  isImportedSchema,
-  newIdSchema,
-  parseDocument,
-  requiredTextSchema,
-  timeOrNowSchema,
-} from '../action';
+import { defineAction } from '../action';
+import { parseDocument } from '../documents';
+import { isImportedSchema, newIdSchema, requiredTextSchema, timeOrNowSchema } from '../input-schemas';
 import { OfficeError } from '../office-error';
 import { issueReceipt } from '../receipts';
 

@@ -2,7 +2,9 @@ import { documentIdSchema, REPAIR_STATUS_TRANSITIONS, repairRequestSchema } from
 import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { defineAction, parseDocument, requiredTextSchema, timeSchema } from '../action';
+import { defineAction } from '../action';
+import { parseDocument } from '../documents';
+import { requiredTextSchema, timeSchema } from '../input-schemas';
 import { OfficeError } from '../office-error';
 
 const repairChangeSchema = z.object({ repairId: documentIdSchema });

@@ -1,15 +1,9 @@
 import { documentIdSchema, vehicleVisitSchema } from '@chaikha/domain';
 import { z } from 'zod';
 
-import {
-  defineAction,
-  newIdSchema,
-  parseDocument,
-  photosSchema,
-  requiredTextSchema,
-  timeOrNowSchema,
-  timeSchema,
-} from '../action';
+import { defineAction } from '../action';
+import { parseDocument } from '../documents';
+import { newIdSchema, photosSchema, requiredTextSchema, timeOrNowSchema, timeSchema } from '../input-schemas';
 import { OfficeError } from '../office-error';
 
 export const logVehicleEntry = defineAction(

@@ -1,6 +1,6 @@
 export async function fetchJson(path, options) {
   const response = await fetch(path, options).catch(() => {
-    throw new Error('The office server is not answering. Check that it is still running.');
+    throw new Error('The office server is not responding. Check that it is still running.');
   });
   const body = await response.json();
   if (!response.ok) throw new Error(body.message);

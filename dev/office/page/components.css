@@ -12,7 +12,9 @@
   gap: 12px 16px;
   padding: 14px 20px;
 }
-.card > header h2,
+.card > header h2 {
+  flex: 1 1 auto;
+}
 .row-text {
   flex: 1 1 220px;
   min-width: 0;
@@ -41,6 +43,9 @@
   flex-wrap: wrap;
   align-items: center;
   gap: 8px;
+}
+.actions:empty {
+  display: none;
 }
 .photos img {
   display: block;
@@ -157,7 +162,7 @@ textarea {
 
 form {
   display: grid;
-  grid-template-columns: 1fr 1fr;
+  grid-template-columns: repeat(2, minmax(0, 1fr));
   align-items: end;
   gap: 12px;
 }
@@ -169,6 +174,11 @@ form > .half {
 }
 form > .actions {
   justify-content: end;
+}
+@media (width < 560px) {
+  dialog form > .half:has([type='month'], [type^='date']) {
+    grid-column: span 2;
+  }
 }
 dialog form > .actions {
   margin-top: 8px;
@@ -197,10 +207,12 @@ dialog::backdrop {
   position: fixed;
   right: 24px;
   bottom: 24px;
+  margin-left: 24px;
   padding: 12px 20px;
   border-radius: 16px;
   background: var(--text);
   color: #fff;
+  pointer-events: none;
 }
 .toast:empty {
   visibility: hidden;

@@ -1,83 +1,12 @@
 import { createButton, createElement } from './components.js';
-
-const TOAST_DURATION_MS = 6000;
-const MAX_PHOTO_COUNT = 4;
-const MAX_PHOTO_SIDE = 1600;
-
-export const PHOTOS_FIELD = {
-  name: 'photos',
-  label: `Photos (up to ${MAX_PHOTO_COUNT})`,
-  type: 'file',
-  accept: 'image/*',
-  multiple: true,
-  required: false,
-};
-
-export function createUnitField(units) {
-  return {
-    name: 'unitId',
-    label: 'Home',
-    options: [['', 'Choose a home'], ...units.map((unit) => [unit.id, unit.label])],
-  };
-}
-
-export function createAmountField(name, label, value) {
-  return { name, label, value, type: 'number', min: 0.01, step: 0.01 };
-}
-
-let toastTimer;
-
-/** Confirms a saved change and reloads the section. */
-function reportSuccess(message) {
-  const toast = document.getElementById('toast');
-  toast.textContent = message;
-  clearTimeout(toastTimer);
-  toastTimer = setTimeout(() => toast.replaceChildren(), TOAST_DURATION_MS);
-  window.dispatchEvent(new Event('recordschange'));
-}
-
-/** Re-encodes a photo as base64 JPEG, which fits the media function's size limit and drops its location. */
-async function encodePhoto(file) {
-  const bitmap = await createImageBitmap(file).catch(() => {
-    throw new Error(`${file.name} is not an image.`);
-  });
-  const scale = Math.min(1, MAX_PHOTO_SIDE / Math.max(bitmap.width, bitmap.height));
-  const canvas = createElement('canvas', { width: bitmap.width * scale, height: bitmap.height * scale });
-  canvas.getContext('2d').drawImage(bitmap, 0, 0, canvas.width, canvas.height);
-  return canvas.toDataURL('image/jpeg', 0.8).split(',')[1];
-}
-
-/** Returns the control's value as the actions take it, or undefined when it is empty. */
-function readControl(control) {
-  if (control.value === '') return undefined;
-  switch (control.type) {
-    case 'number':
-      return control.valueAsNumber;
-    case 'datetime-local':
-      return `${control.value}:00+07:00`;
-    case 'file':
-      if (control.files.length > MAX_PHOTO_COUNT) throw new Error(`Choose at most ${MAX_PHOTO_COUNT} photos.`);
-      return Promise.all([...control.files].map(encodePhoto));
-    default:
-      return control.value;
-  }
-}
-
-function createControl({ options, rows, value, ...properties }) {
-  const control = createElement(
-    options ? 'select' : rows ? 'textarea' : 'input',
-    { required: true, ...(rows && { rows }), ...properties },
-    options?.map(([optionValue, label]) => new Option(label, optionValue)),
-  );
-  if (value !== undefined && value !== null) control.value = value;
-  return control;
-}
+import { createControl, readControl } from './fields.js';
+import { showToast } from './toast.js';
 
 /**
  * Creates a form. A field is `{ name, label, isHalfWidth, options, rows }` plus the properties of its control.
- * `submit` receives the values by name and resolves to the confirmation text; its error is shown in the form.
+ * `onSubmit` receives the values by name and resolves to the confirmation text; its error is shown in the form.
  */
-export function createForm({ fields = [], description, submitLabel, submit, secondaryButton, onSuccess }) {
+export function createForm({ fields = [], description, submitLabel, onSubmit, secondaryButton, onSuccess }) {
   const controls = [];
   const labels = fields.map(({ label, isHalfWidth, ...field }) => {
     controls.push(createControl(field));
@@ -94,7 +23,8 @@ export function createForm({ fields = [], description, submitLabel, submit, seco
     try {
       const values = {};
       for (const control of controls) values[control.name] = await readControl(control);
-      reportSuccess(await submit(values));
+      showToast(await onSubmit(values));
+      window.dispatchEvent(new Event('recordschange'));
       onSuccess();
     } catch (error) {
       errorNotice.textContent = error.message;

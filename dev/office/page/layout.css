@@ -191,9 +191,24 @@ nav a[aria-current='page'] {
   }
   .sidebar {
     position: static;
+    padding: 16px 12px;
     height: auto;
   }
   nav {
-    flex-flow: row wrap;
+    display: grid;
+    grid-template-columns: repeat(auto-fill, minmax(112px, 1fr));
+  }
+  nav a {
+    padding: 8px 0;
+    font-size: 13px;
+    text-align: center;
+    white-space: nowrap;
+  }
+  .threads {
+    border-right: 0;
+    border-bottom: 1px solid var(--hairline);
+  }
+  .messages {
+    max-height: 60vh;
   }
 }

@@ -1,7 +1,8 @@
 import { runAction } from '../api.js';
 import { createCard, createRow, createText } from '../components.js';
+import { createUnitField } from '../fields.js';
 import { formatClockTime, formatTime, getDateKey } from '../format.js';
-import { createFormButton, createUnitField } from '../forms.js';
+import { createFormButton } from '../forms.js';
 
 const CLOCK_TIME_FIELD = { pattern: '([01]\\d|2[0-3]):[0-5]\\d|24:00', title: '00:00 to 24:00', isHalfWidth: true };
 const COUNT_FIELD = { type: 'number', min: 1, isHalfWidth: true };
@@ -18,14 +19,14 @@ function createBookingRow(booking, facilities) {
       title: 'Reject this booking',
       description,
       fields: [{ name: 'rejectReason', label: 'Reason, shown to the resident', rows: 3 }],
-      submit: (values) => runAction('rejectBooking', { bookingId, ...values }).then(() => 'Booking rejected.'),
+      onSubmit: (values) => runAction('rejectBooking', { bookingId, ...values }).then(() => 'Booking rejected.'),
     }),
     createFormButton({
       label: 'Approve',
       variant: 'primary',
       title: 'Approve this booking',
       description,
-      submit: () => runAction('approveBooking', { bookingId }).then(() => 'Booking approved.'),
+      onSubmit: () => runAction('approveBooking', { bookingId }).then(() => 'Booking approved.'),
     }),
   ];
   return createRow({
@@ -46,7 +47,8 @@ function createFacilityRow(facility, units) {
       { name: 'start', label: 'Start', type: 'datetime-local', value: `${getDateKey(1)}T18:00`, isHalfWidth: true },
       { name: 'end', label: 'End', type: 'datetime-local', value: `${getDateKey(1)}T19:00`, isHalfWidth: true },
     ],
-    submit: (values) => runAction('createBooking', { facilityId: facility.id, ...values }).then(() => 'Booking made.'),
+    onSubmit: (values) =>
+      runAction('createBooking', { facilityId: facility.id, ...values }).then(() => 'Booking made.'),
   });
   return createRow({
     title: facility.name,
@@ -67,7 +69,7 @@ function createAddFacilityButton(projectId) {
       { ...COUNT_FIELD, name: 'maxAdvanceDays', label: 'Days ahead', value: 14, min: 0 },
       { ...COUNT_FIELD, name: 'maxActivePerUnit', label: 'Active bookings per home', value: 2 },
     ],
-    submit: (values) => runAction('createFacility', { projectId, ...values }).then(() => 'Facility added.'),
+    onSubmit: (values) => runAction('createFacility', { projectId, ...values }).then(() => 'Facility added.'),
   });
 }
 

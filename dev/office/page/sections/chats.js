@@ -1,7 +1,8 @@
 import { runAction } from '../api.js';
 import { createCaption, createChip, createElement, createPhotos, createText } from '../components.js';
+import { PHOTOS_FIELD } from '../fields.js';
 import { formatTime } from '../format.js';
-import { createForm, PHOTOS_FIELD } from '../forms.js';
+import { createForm } from '../forms.js';
 
 // Reusing each chat's form keeps its draft and chosen photos when the section reloads.
 const composersByChatId = new Map();
@@ -14,7 +15,7 @@ function getComposer(chat) {
         { ...PHOTOS_FIELD, isHalfWidth: true },
       ],
       submitLabel: 'Send',
-      submit: (values) => chat.send(values).then(() => 'Message sent.'),
+      onSubmit: (values) => chat.sendMessage(values).then(() => 'Message sent.'),
       onSuccess: () => composer.reset(),
     });
     composersByChatId.set(chat.id, composer);
@@ -43,6 +44,11 @@ function createMessage({ senderType, authorName, text, photoKeys, createdAt, hid
   );
 }
 
+function createMessageList(messages) {
+  const emptyNotice = messages.length === 0 && createElement('p', { className: 'empty' }, 'No messages yet.');
+  return createElement('div', { className: 'messages' }, emptyNotice, messages.map(createMessage).reverse());
+}
+
 function getLastMessageTime(chat) {
   return chat.messages.at(-1)?.createdAt ?? 0;
 }
@@ -52,14 +58,14 @@ export function renderChats({ roomMessages, threads }, { projectId, itemId }) {
     id: projectId,
     title: 'Chat room',
     messages: roomMessages,
-    send: (values) => runAction('sendRoomMessage', { projectId, ...values }),
+    sendMessage: (values) => runAction('sendRoomMessage', { projectId, ...values }),
   };
   const privateChats = threads.map(({ member, messages }) => ({
     id: member.id,
     title: `${member.unitLabel} · ${member.displayName}`,
     isPrivate: true,
     messages,
-    send: (values) => runAction('sendOfficeMessage', { membershipId: member.id, ...values }),
+    sendMessage: (values) => runAction('sendOfficeMessage', { membershipId: member.id, ...values }),
   }));
   const chats = [room, ...privateChats.sort((first, second) => getLastMessageTime(second) - getLastMessageTime(first))];
   const selectedChat = chats.find((chat) => chat.id === itemId) ?? room;
@@ -76,7 +82,7 @@ export function renderChats({ roomMessages, threads }, { projectId, itemId }) {
       createElement(
         'div',
         { className: 'conversation' },
-        createElement('div', { className: 'messages' }, selectedChat.messages.map(createMessage).reverse()),
+        createMessageList(selectedChat.messages),
         getComposer(selectedChat),
       ),
     ),

@@ -1,7 +1,8 @@
 import { runAction } from '../api.js';
 import { createCard, createRow } from '../components.js';
+import { createUnitField } from '../fields.js';
 import { formatEnumValue, formatTime } from '../format.js';
-import { createFormButton, createUnitField } from '../forms.js';
+import { createFormButton } from '../forms.js';
 
 function createCodeRow({ id, unitLabel, role, expiresAt }) {
   return createRow({
@@ -16,13 +17,22 @@ function createMemberRow({ id: membershipId, unitLabel, displayName, email, role
     label: 'End membership',
     variant: 'danger',
     description: `${displayName} loses access to ${unitLabel} at once, and their future bookings there are cancelled.`,
-    submit: () => runAction('endMembership', { membershipId }).then(() => 'Membership ended.'),
+    onSubmit: () => runAction('endMembership', { membershipId }).then(() => 'Membership ended.'),
   });
   return createRow({
     title: `${unitLabel} · ${displayName}`,
     caption: `${formatEnumValue(role)} · ${email} · joined ${formatTime(joinedAt)}`,
     actions: [endButton],
   });
+}
+
+function createHomeRow({ id, label, paymentReference }, members) {
+  const residentNames = members.filter((member) => member.unitId === id).map((member) => member.displayName);
+  const details = [
+    residentNames.join(', ') || 'No residents',
+    paymentReference && `biller reference ${paymentReference}`,
+  ];
+  return createRow({ title: label, caption: details.filter(Boolean).join(' · ') });
 }
 
 export function renderHomes({ units, members, inviteCodes }, { projectId }) {
@@ -47,7 +57,7 @@ export function renderHomes({ units, members, inviteCodes }, { projectId }) {
         required: false,
       },
     ],
-    submit: (values) => runAction('issueInviteCode', values).then(({ code }) => `Code ${code} issued.`),
+    onSubmit: (values) => runAction('issueInviteCode', values).then(({ code }) => `Code ${code} issued.`),
   });
   const addButton = createFormButton({
     label: 'Add home',
@@ -55,15 +65,21 @@ export function renderHomes({ units, members, inviteCodes }, { projectId }) {
       { name: 'label', label: 'House or unit number' },
       { name: 'paymentReference', label: 'Biller reference (optional)', required: false },
     ],
-    submit: (values) => runAction('createUnit', { projectId, ...values }).then(() => `Home ${values.label} added.`),
+    onSubmit: (values) => runAction('createUnit', { projectId, ...values }).then(() => `Home ${values.label} added.`),
   });
 
   return [
     createCard({
       title: 'Invitation codes',
-      actions: [addButton, issueButton],
+      actions: [issueButton],
       rows: inviteCodes.filter((code) => !code.usedBy).map(createCodeRow),
-      emptyText: 'Every code has been used.',
+      emptyText: 'No unused codes.',
+    }),
+    createCard({
+      title: 'Homes',
+      actions: [addButton],
+      rows: units.map((unit) => createHomeRow(unit, members)),
+      emptyText: 'No homes yet.',
     }),
     createCard({ title: 'Residents', rows: members.map(createMemberRow), emptyText: 'Nobody has joined yet.' }),
   ];

@@ -1,7 +1,8 @@
 import { runAction } from '../api.js';
 import { createCard, createRow } from '../components.js';
+import { createAmountField, createUnitField } from '../fields.js';
 import { formatBaht, formatDateKey, formatPeriod, getDateKey } from '../format.js';
-import { createAmountField, createFormButton, createUnitField } from '../forms.js';
+import { createFormButton } from '../forms.js';
 
 const DEFAULT_ITEMS = [
   { desc: 'Common-area fee', amount: 1200 },
@@ -12,11 +13,11 @@ const DEFAULT_ITEMS = [
 function createItemFields(items) {
   const rows = [...items, {}];
   const fields = rows.flatMap(({ desc, amount }, index) => {
-    const shared = { isHalfWidth: true, required: index === 0 };
+    const itemField = { isHalfWidth: true, required: index === 0 };
     return [
-      { ...shared, name: `desc${index}`, label: `Item ${index + 1}`, value: desc },
+      { ...itemField, name: `desc${index}`, label: `Item ${index + 1}`, value: desc },
       {
-        ...shared,
+        ...itemField,
         name: `amount${index}`,
         label: `Amount ${index + 1} (฿)`,
         value: amount,
@@ -48,7 +49,7 @@ function createIssueButton(units) {
       { name: 'dueDate', label: 'Due date', type: 'date', value: getDateKey(14), isHalfWidth: true },
       ...fields,
     ],
-    submit: (values) =>
+    onSubmit: (values) =>
       runAction('issueInvoice', { ...values, items: readItems(values) }).then(() => 'Invoice issued.'),
   });
 }
@@ -61,7 +62,7 @@ function createInvoiceActions({ id: invoiceId, unitLabel, period, items, dueDate
       label: 'Record cash',
       title: `Cash for ${subject}`,
       fields: [createAmountField('amount', 'Amount received (฿)', (total - paidAmount).toFixed(2))],
-      submit: (values) =>
+      onSubmit: (values) =>
         runAction('recordCashPayment', { invoiceId, ...values }).then(() => 'Cash recorded and receipt issued.'),
     }),
     createFormButton({
@@ -69,7 +70,7 @@ function createInvoiceActions({ id: invoiceId, unitLabel, period, items, dueDate
       title: `Edit ${subject}`,
       submitLabel: 'Save',
       fields: [{ name: 'dueDate', label: 'Due date', type: 'date', value: dueDate }, ...fields],
-      submit: (values) =>
+      onSubmit: (values) =>
         runAction('editInvoice', { invoiceId, ...values, items: readItems(values) }).then(() => 'Invoice saved.'),
     }),
     createFormButton({
@@ -77,7 +78,7 @@ function createInvoiceActions({ id: invoiceId, unitLabel, period, items, dueDate
       variant: 'danger',
       title: `Delete ${subject}?`,
       description: 'The invoice disappears from the residents’ bills and balance.',
-      submit: () => runAction('deleteInvoice', { invoiceId }).then(() => 'Invoice deleted.'),
+      onSubmit: () => runAction('deleteInvoice', { invoiceId }).then(() => 'Invoice deleted.'),
     }),
   ];
 }

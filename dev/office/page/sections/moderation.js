@@ -8,13 +8,13 @@ function createContentRow(target, content, reports = []) {
   const restoreButton = createFormButton({
     label: content.hidden ? 'Restore' : 'Keep visible',
     description: 'Neighbours can see it, and its reports so far no longer count towards hiding it.',
-    submit: () => runAction('restoreContent', target).then(() => 'The content is visible.'),
+    onSubmit: () => runAction('restoreContent', target).then(() => 'The content is visible.'),
   });
   const hideButton = createFormButton({
     label: content.hidden ? 'Keep hidden' : 'Hide',
     variant: 'danger',
     description: 'Only its author can see it. You can restore it later.',
-    submit: () => runAction('hideContent', target).then(() => 'The content is hidden.'),
+    onSubmit: () => runAction('hideContent', target).then(() => 'The content is hidden.'),
   });
 
   return createRow({

@@ -13,7 +13,7 @@ export function renderNews({ announcements }, { projectId }) {
         { name: 'title', label: 'Title' },
         { name: 'body', label: 'Text', rows: 8 },
       ],
-      submit: (values) => runAction('publishAnnouncement', { projectId, type, ...values }).then(() => 'Published.'),
+      onSubmit: (values) => runAction('publishAnnouncement', { projectId, type, ...values }).then(() => 'Published.'),
     });
     const rows = announcements
       .filter((record) => record.type === type)

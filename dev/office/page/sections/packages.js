@@ -1,7 +1,8 @@
 import { runAction } from '../api.js';
 import { createCard, createPhotos, createRow } from '../components.js';
+import { createUnitField, PHOTOS_FIELD } from '../fields.js';
 import { formatTime } from '../format.js';
-import { createFormButton, createUnitField, PHOTOS_FIELD } from '../forms.js';
+import { createFormButton } from '../forms.js';
 
 function createCollectButton(label, pickupToken) {
   return createFormButton({
@@ -9,7 +10,7 @@ function createCollectButton(label, pickupToken) {
     submitLabel: 'Mark collected',
     description: 'The resident’s QR contains this token. A scanner types it into the field.',
     fields: [{ name: 'pickupToken', label: 'Pickup token', value: pickupToken, autocomplete: 'off' }],
-    submit: (values) => runAction('collectPackage', values).then(() => 'Package collected.'),
+    onSubmit: (values) => runAction('collectPackage', values).then(() => 'Package collected.'),
   });
 }
 
@@ -28,7 +29,7 @@ export function renderPackages({ units, packages }) {
     label: 'Log package',
     variant: 'primary',
     fields: [createUnitField(units), { name: 'carrier', label: 'Carrier' }, PHOTOS_FIELD],
-    submit: (values) => runAction('logPackage', values).then(() => 'Package logged.'),
+    onSubmit: (values) => runAction('logPackage', values).then(() => 'Package logged.'),
   });
   return [
     createCard({

@@ -1,7 +1,8 @@
 import { getMediaUrl, runAction } from '../api.js';
 import { createCard, createElement, createMediaLink, createPhotos, createRow, createText } from '../components.js';
+import { createAmountField } from '../fields.js';
 import { formatBaht, formatPeriod, formatTime } from '../format.js';
-import { createAmountField, createFormButton } from '../forms.js';
+import { createFormButton } from '../forms.js';
 
 function describeReport(report) {
   return {
@@ -35,7 +36,7 @@ function createSubmittedRow(report) {
         variant: 'danger',
         title: `Reject the report from ${report.unitLabel}`,
         fields: [{ name: 'rejectReason', label: 'Reason, shown to the resident', rows: 3 }],
-        submit: (values) => runAction('rejectPaymentReport', { reportId, ...values }).then(() => 'Report rejected.'),
+        onSubmit: (values) => runAction('rejectPaymentReport', { reportId, ...values }).then(() => 'Report rejected.'),
       }),
       createFormButton({
         label: 'Approve',
@@ -43,7 +44,7 @@ function createSubmittedRow(report) {
         title: `Approve the report from ${report.unitLabel}`,
         description: 'This issues a receipt and cannot be undone.',
         fields: [createAmountField('approvedAmount', 'Amount received (฿)', report.amount)],
-        submit: (values) =>
+        onSubmit: (values) =>
           runAction('approvePaymentReport', { reportId, ...values }).then(() => 'Report approved and receipt issued.'),
       }),
     ],

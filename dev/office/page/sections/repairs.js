@@ -3,11 +3,11 @@ import { createCaption, createCard, createPhotos, createRow, createText } from '
 import { formatEnumValue, formatTime, getDateKey } from '../format.js';
 import { createFormButton } from '../forms.js';
 
-function getStatusChanges() {
+function getStatusChanges(currentStatus) {
   const visitField = { name: 'scheduledAt', label: 'Visit', type: 'datetime-local', value: `${getDateKey(1)}T10:00` };
   const reasonField = { name: 'declineReason', label: 'Reason, shown to the resident', rows: 3 };
   return [
-    { status: 'scheduled', label: 'Schedule', fields: [visitField] },
+    { status: 'scheduled', label: currentStatus === 'scheduled' ? 'Reschedule' : 'Schedule', fields: [visitField] },
     { status: 'in_progress', label: 'Start' },
     { status: 'done', label: 'Finish' },
     { status: 'declined', label: 'Decline', variant: 'danger', fields: [reasonField] },
@@ -28,14 +28,14 @@ function createRepairRow(repair) {
     status: repair.status,
     caption: `${formatEnumValue(repair.location)} · ${formatTime(repair.createdAt)}`,
     details: [createText(repair.description), createCaption(describeLatestChange(repair))],
-    actions: getStatusChanges()
+    actions: getStatusChanges(repair.status)
       .filter(({ status }) => repair.nextStatuses.includes(status))
       .map(({ status, ...form }) =>
         createFormButton({
           ...form,
           title: `${form.label} this repair`,
           description: `${title}. The home’s residents are notified.`,
-          submit: (values) =>
+          onSubmit: (values) =>
             runAction('setRepairStatus', { repairId: repair.id, status, ...values }).then(() => 'Repair updated.'),
         }),
       ),

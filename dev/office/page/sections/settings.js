@@ -9,12 +9,12 @@ const PROMPTPAY_TYPES = [
 ];
 const OPTIONAL_HALF_FIELD = { required: false, isHalfWidth: true };
 
-function createToggleRow({ title, caption, isOn, save }) {
+function createToggleRow({ title, caption, isOn, saveValue }) {
   const toggleButton = createFormButton({
     label: isOn ? 'Turn off' : 'Turn on',
     title,
     description: caption,
-    submit: () => save(!isOn),
+    onSubmit: () => saveValue(!isOn),
   });
   return createRow({ title, caption, status: isOn ? 'on' : 'off', actions: [toggleButton] });
 }
@@ -39,7 +39,7 @@ function createAccountRow(account, saveSettings) {
       },
       { ...OPTIONAL_HALF_FIELD, name: 'id', label: 'PromptPay id', value: promptPay?.id },
     ],
-    submit: ({ type, id, ...values }) =>
+    onSubmit: ({ type, id, ...values }) =>
       saveSettings({ paymentAccount: values.payeeName ? { ...values, promptPay: id && { type, id } } : null }),
   });
   const details = [payeeName, bankName, accountNumber, promptPay && `PromptPay ${promptPay.id}`];
@@ -58,14 +58,14 @@ function createContactsCard(contacts, saveSettings) {
       { name: 'label', label: 'Name' },
       { name: 'phone', label: 'Phone', type: 'tel' },
     ],
-    submit: (contact) => saveSettings({ emergencyContacts: [...contacts, contact] }),
+    onSubmit: (contact) => saveSettings({ emergencyContacts: [...contacts, contact] }),
   });
   const rows = contacts.map((contact) => {
     const removeButton = createFormButton({
       label: 'Remove',
       variant: 'danger',
       description: `Residents no longer see ${contact.label}.`,
-      submit: () => saveSettings({ emergencyContacts: contacts.filter((other) => other !== contact) }),
+      onSubmit: () => saveSettings({ emergencyContacts: contacts.filter((other) => other !== contact) }),
     });
     return createRow({ title: contact.label, caption: contact.phone, actions: [removeButton] });
   });
@@ -83,13 +83,13 @@ export function renderSettings(project, { projectId }) {
           title: 'Joining',
           caption: 'While this is on, residents can join with an invitation code.',
           isOn: project.enabled,
-          save: (enabled) => saveSettings({ enabled }),
+          saveValue: (enabled) => saveSettings({ enabled }),
         }),
         createToggleRow({
           title: 'Repair requests',
           caption: 'While this is on, residents can request repairs.',
           isOn: project.isRepairEnabled,
-          save: (isRepairEnabled) => saveSettings({ isRepairEnabled }),
+          saveValue: (isRepairEnabled) => saveSettings({ isRepairEnabled }),
         }),
         createAccountRow(project.paymentAccount, saveSettings),
       ],

@@ -1,13 +1,14 @@
 import { runAction } from '../api.js';
 import { createCard, createPhotos, createRow } from '../components.js';
+import { createUnitField, PHOTOS_FIELD } from '../fields.js';
 import { formatTime } from '../format.js';
-import { createFormButton, createUnitField, PHOTOS_FIELD } from '../forms.js';
+import { createFormButton } from '../forms.js';
 
 function createVisitRow({ id: visitId, unitLabel, plate, entryAt, exitAt, photoKeys }) {
   const exitButton = createFormButton({
     label: 'Log exit',
     description: `${plate} leaves now.`,
-    submit: () => runAction('logVehicleExit', { visitId }).then(() => 'Exit logged.'),
+    onSubmit: () => runAction('logVehicleExit', { visitId }).then(() => 'Exit logged.'),
   });
   return createRow({
     leading: createPhotos(photoKeys),
@@ -23,7 +24,7 @@ export function renderVehicles({ units, visits }) {
     label: 'Log entry',
     variant: 'primary',
     fields: [createUnitField(units), { name: 'plate', label: 'Plate' }, PHOTOS_FIELD],
-    submit: (values) => runAction('logVehicleEntry', values).then(() => 'Entry logged.'),
+    onSubmit: (values) => runAction('logVehicleEntry', values).then(() => 'Entry logged.'),
   });
   return [
     createCard({
