@@ -11,7 +11,7 @@ import {
 } from '@chaikha/domain';
 
 import { issueReceipt } from '../office/receipts';
-import { getDayTime, getRecentTime } from './clock';
+import { getTimeMinutesAgo, getTimeOnDay, SEED_TIME } from './clock';
 import { drawSlip } from './images/slip';
 import { createNotification } from './notifications';
 import { CONDOMINIUM_PAYEE_NAME, UNITS } from './projects';
@@ -28,8 +28,8 @@ const VILLAGE_ITEMS = [
 ];
 
 /** `periodIndex` 0 is the earliest period that is not yet overdue; 1 is the one before it. */
-function getSchedule(periodIndex: number) {
-  const today = getDateKey(Date.now());
+function getBillingDates(periodIndex: number) {
+  const today = getDateKey(SEED_TIME);
   const period = addMonths(today.slice(0, 7), (today.slice(8) > DUE_DAY ? 1 : 0) - periodIndex);
   return { period, dueDate: `${period}-${DUE_DAY}` };
 }
@@ -64,7 +64,7 @@ async function seedPaidInvoice(
   { periodIndex, items, hasReport }: { periodIndex: number; items: Invoice['items']; hasReport?: boolean },
 ) {
   const { unitId } = member;
-  const { period, dueDate } = getSchedule(periodIndex);
+  const { period, dueDate } = getBillingDates(periodIndex);
   const recordName = `${unitId}-paid-${periodIndex}`;
   const [invoiceId, receiptId] = [`invoice-${recordName}`, `receipt-${recordName}`];
   const amount = items.reduce((sum, item) => sum + item.amount, 0);
@@ -104,7 +104,7 @@ async function seedPaidInvoice(
 /** 1,500 unpaid, and 2,000 overdue with 500 paid in cash and a rejected report for the rest. */
 async function seedOutstandingBalance({ office, firestore, mali }: SeedContext) {
   const invoice = { unitId: mali.unitId, isImported: true };
-  const [unpaid, overdue] = [getSchedule(0), getSchedule(1)];
+  const [unpaid, overdue] = [getBillingDates(0), getBillingDates(1)];
   await office.issueInvoice({ ...invoice, ...unpaid, id: 'invoice-unpaid', items: createCondominiumItems(15) });
   await office.issueInvoice({
     ...invoice,
@@ -122,9 +122,9 @@ async function seedOutstandingBalance({ office, firestore, mali }: SeedContext) 
   });
 
   const amount = 1500;
-  const decidedAt = getDayTime(-1, '09:30');
+  const decidedAt = getTimeOnDay(-1, '09:30');
   await firestore.doc('paymentReports/report-rejected').create({
-    ...(await createReportFields(mali, amount, getDayTime(-2, '19:04'), true)),
+    ...(await createReportFields(mali, amount, getTimeOnDay(-2, '19:04'), true)),
     invoiceIds: ['invoice-overdue'],
     periods: [overdue.period],
     status: 'rejected',
@@ -137,7 +137,7 @@ async function seedOutstandingBalance({ office, firestore, mali }: SeedContext) 
     refId: 'invoice-unpaid',
     title: unpaid.period,
     read: true,
-    createdAt: getDayTime(-6, '09:00'),
+    createdAt: getTimeOnDay(-6, '09:00'),
   });
   await createNotification(firestore, mali, {
     eventType: 'payment_rejected',
@@ -152,9 +152,9 @@ async function seedOutstandingBalance({ office, firestore, mali }: SeedContext) 
 async function seedSubmittedReport({ office, niran }: SeedContext) {
   const { unitId } = niran;
   const amount = 1640;
-  const transferAt = getRecentTime(40);
+  const transferAt = getTimeMinutesAgo(40);
   const invoice = await office.issueInvoice({
-    ...getSchedule(0),
+    ...getBillingDates(0),
     unitId,
     items: createCondominiumItems(22),
     isImported: true,
@@ -182,7 +182,7 @@ export async function seedBills(context: SeedContext): Promise<void> {
       }),
     ),
     office.issueInvoice({
-      ...getSchedule(0),
+      ...getBillingDates(0),
       id: 'invoice-village-unpaid',
       unitId: maliInVillage.unitId,
       items: VILLAGE_ITEMS,
@@ -191,7 +191,7 @@ export async function seedBills(context: SeedContext): Promise<void> {
     ...[1, 2, 3].map((periodIndex) => seedPaidInvoice(context, maliInVillage, { periodIndex, items: VILLAGE_ITEMS })),
     ...[15, 9].map((waterVolume, periodIndex) =>
       office.issueInvoice({
-        ...getSchedule(periodIndex),
+        ...getBillingDates(periodIndex),
         unitId: UNITS.vacant.id,
         items: createCondominiumItems(waterVolume),
         isImported: true,

@@ -1,6 +1,6 @@
 import { getBangkokHour } from '@chaikha/domain';
 
-import { getDayTime } from './clock';
+import { getTimeOnDay, SEED_TIME } from './clock';
 import { createNotification } from './notifications';
 import { CONDOMINIUM_ID, VILLAGE_ID } from './projects';
 import type { SeedContext } from './residents';
@@ -30,10 +30,10 @@ const VILLAGE_FACILITIES = [
   { id: 'clubhouse', projectId: VILLAGE_ID, name: 'ห้องอเนกประสงค์', slotMinutes: 180, openFrom: '09:00' },
 ];
 
-/** 18:00, or the next hour of the evening once that has passed. */
+/** 18:00 today, or the next hour once that has passed, up to the tennis court's last slot at 21:00. */
 function getEveningSlotTime(): number {
-  const hour = Math.min(Math.max(getBangkokHour(Date.now()) + 1, 18), 21);
-  return getDayTime(0, `${hour}:00`);
+  const hour = Math.min(Math.max(getBangkokHour(SEED_TIME) + 1, 18), 21);
+  return getTimeOnDay(0, `${hour}:00`);
 }
 
 export async function seedBookings({ office, firestore, mali, niran, fon, emma }: SeedContext): Promise<void> {
@@ -41,12 +41,12 @@ export async function seedBookings({ office, firestore, mali, niran, fon, emma }
 
   const bookings = [
     { id: 'booking-today', member: mali, facility: TENNIS_COURT, start: getEveningSlotTime() },
-    { id: 'booking-pending', member: mali, facility: BARBECUE, start: getDayTime(5, '18:00'), isPending: true },
-    { id: 'booking-rejected', member: mali, facility: MEETING_ROOM, start: getDayTime(-3, '10:00'), isPending: true },
-    { member: mali, facility: TENNIS_COURT, start: getDayTime(-7, '18:00') },
-    { member: niran, facility: TENNIS_COURT, start: getDayTime(1, '07:00') },
-    { member: fon, facility: TENNIS_COURT, start: getDayTime(1, '17:00') },
-    { member: emma, facility: TENNIS_COURT, start: getDayTime(1, '18:00'), isPending: true },
+    { id: 'booking-pending', member: mali, facility: BARBECUE, start: getTimeOnDay(5, '18:00'), isPending: true },
+    { id: 'booking-rejected', member: mali, facility: MEETING_ROOM, start: getTimeOnDay(-3, '10:00'), isPending: true },
+    { member: mali, facility: TENNIS_COURT, start: getTimeOnDay(-7, '18:00') },
+    { member: niran, facility: TENNIS_COURT, start: getTimeOnDay(1, '07:00') },
+    { member: fon, facility: TENNIS_COURT, start: getTimeOnDay(1, '17:00') },
+    { member: emma, facility: TENNIS_COURT, start: getTimeOnDay(1, '18:00'), isPending: true },
   ];
   // In sequence: concurrent overlap checks on one facility contend for locks.
   for (const { id, member, facility, start, isPending } of bookings) {
@@ -58,7 +58,7 @@ export async function seedBookings({ office, firestore, mali, niran, fon, emma }
       start,
       status: isPending ? 'pending' : 'approved',
       // A decision on an imported booking would send no notification.
-      isImported: start < Date.now(),
+      isImported: start < SEED_TIME,
     });
   }
   await office.rejectBooking({
@@ -71,6 +71,6 @@ export async function seedBookings({ office, firestore, mali, niran, fon, emma }
     refId: 'booking-today',
     title: TENNIS_COURT.name,
     read: true,
-    createdAt: getDayTime(-2, '10:25'),
+    createdAt: getTimeOnDay(-2, '10:25'),
   });
 }

@@ -1,22 +1,13 @@
 import { getOfficeChatId, getReadMarkerId, getRoomChatId } from '@chaikha/domain';
 
-import { getDayTime, getRecentTime } from './clock';
+import { createAuthoredFields } from './authored-fields';
+import { getTimeMinutesAgo, getTimeOnDay } from './clock';
 import { drawPackage } from './images/package';
 import { encodePhotos } from './images/render';
 import { drawCorridor } from './images/scenes';
 import { createNotification } from './notifications';
 import { CONDOMINIUM_ID, VILLAGE_ID } from './projects';
 import type { Member, SeedContext } from './residents';
-
-export function createAuthoredFields(author: Member, text: string, createdAt: number) {
-  return {
-    authorId: author.userId,
-    authorName: author.displayName,
-    text,
-    hidden: false,
-    createdAt: new Date(createdAt),
-  };
-}
 
 function createResidentMessage(author: Member, text: string, createdAt: number, photoKeys: string[] = []) {
   return { ...createAuthoredFields(author, text, createdAt), senderType: 'resident', photoKeys };
@@ -28,13 +19,16 @@ async function seedOfficeChat({ office, firestore, mali, emma }: SeedContext) {
   const messages = firestore.collection(`chats/${chatId}/messages`);
   const sendReply = (text: string, createdAt: number, photos?: string[]) =>
     office.sendOfficeMessage({ membershipId, text, createdAt, photos, isImported: true });
-  const lastReadAt = getRecentTime(70);
-  const latestReply = { text: 'Is this your package too?', createdAt: getRecentTime(45) };
+  const lastReadAt = getTimeMinutesAgo(70);
+  const latestReply = { text: 'Is this your package too?', createdAt: getTimeMinutesAgo(45) };
 
   await Promise.all([
-    messages.add(createResidentMessage(mali, 'Could I get a second key card for Anan?', getDayTime(-8, '10:12'))),
-    sendReply('Of course. It is ฿200, and he can collect it at the office with his ID card.', getDayTime(-8, '10:31')),
-    messages.add(createResidentMessage(mali, 'Got it, thank you!', getDayTime(-8, '17:48'))),
+    messages.add(createResidentMessage(mali, 'Could I get a second key card for Anan?', getTimeOnDay(-8, '10:12'))),
+    sendReply(
+      'Of course. It is ฿200, and he can collect it at the office with his ID card.',
+      getTimeOnDay(-8, '10:31'),
+    ),
+    messages.add(createResidentMessage(mali, 'Got it, thank you!', getTimeOnDay(-8, '17:48'))),
     messages.add(
       createResidentMessage(
         mali,
@@ -43,7 +37,7 @@ async function seedOfficeChat({ office, firestore, mali, emma }: SeedContext) {
         [await mali.uploadPhoto('office_chat', drawCorridor())],
       ),
     ),
-    sendReply('Thank you. A technician will come and replace it today.', getRecentTime(47)),
+    sendReply('Thank you. A technician will come and replace it today.', getTimeMinutesAgo(47)),
     sendReply(
       latestReply.text,
       latestReply.createdAt,
@@ -61,7 +55,9 @@ async function seedOfficeChat({ office, firestore, mali, emma }: SeedContext) {
     }),
     firestore
       .collection(`chats/${getOfficeChatId(emma.membershipId)}/messages`)
-      .add(createResidentMessage(emma, 'Hi! Can I reserve the service lift for a sofa delivery?', getRecentTime(20))),
+      .add(
+        createResidentMessage(emma, 'Hi! Can I reserve the service lift for a sofa delivery?', getTimeMinutesAgo(20)),
+      ),
   ]);
 }
 
@@ -74,14 +70,18 @@ async function seedRooms({ office, firestore, mali, anan, niran, fon, emma, somc
     office.sendRoomMessage({ projectId, text, createdAt, isImported: true });
 
   await Promise.all([
-    sendAsResident(emma, 'Is lift B working again?', getDayTime(-1, '15:52')),
-    sendAsOffice(CONDOMINIUM_ID, 'Yes, it passed its inspection this afternoon.', getDayTime(-1, '16:14')),
-    sendAsResident(anan, 'Great news, no more stairs 🎉', getDayTime(-1, '16:20')),
-    sendAsResident(fon, 'รถขายผลไม้มาจอดหน้าโครงการแล้วนะคะ วันนี้มีมะม่วงน้ำดอกไม้', getRecentTime(95)),
-    sendAsResident(mali, 'Thanks Fon, on my way down!', getRecentTime(91)),
-    sendAsResident(niran, 'Someone left a blue umbrella by the pool. I handed it in at the lobby.', getRecentTime(32)),
-    sendAsResident(somchai, 'พรุ่งนี้รถขยะเข้ากี่โมงครับ', getDayTime(-1, '17:05')),
-    sendAsOffice(VILLAGE_ID, 'ประมาณ 07:30 น. ค่ะ วางถังไว้หน้าบ้านได้เลย', getDayTime(-1, '17:22')),
+    sendAsResident(emma, 'Is lift B working again?', getTimeOnDay(-1, '15:52')),
+    sendAsOffice(CONDOMINIUM_ID, 'Yes, it passed its inspection this afternoon.', getTimeOnDay(-1, '16:14')),
+    sendAsResident(anan, 'Great news, no more stairs 🎉', getTimeOnDay(-1, '16:20')),
+    sendAsResident(fon, 'รถขายผลไม้มาจอดหน้าโครงการแล้วนะคะ วันนี้มีมะม่วงน้ำดอกไม้', getTimeMinutesAgo(95)),
+    sendAsResident(mali, 'Thanks Fon, on my way down!', getTimeMinutesAgo(91)),
+    sendAsResident(
+      niran,
+      'Someone left a blue umbrella by the pool. I handed it in at the lobby.',
+      getTimeMinutesAgo(32),
+    ),
+    sendAsResident(somchai, 'พรุ่งนี้รถขยะเข้ากี่โมงครับ', getTimeOnDay(-1, '17:05')),
+    sendAsOffice(VILLAGE_ID, 'ประมาณ 07:30 น. ค่ะ วางถังไว้หน้าบ้านได้เลย', getTimeOnDay(-1, '17:22')),
   ]);
 }
 

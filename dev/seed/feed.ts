@@ -1,7 +1,7 @@
 import { getContentReportId, MINUTE_MS } from '@chaikha/domain';
 
-import { createAuthoredFields } from './chats';
-import { getDayTime, getRecentTime } from './clock';
+import { createAuthoredFields } from './authored-fields';
+import { getTimeMinutesAgo, getTimeOnDay } from './clock';
 import { drawPackage } from './images/package';
 import { drawPlants, drawSunset } from './images/scenes';
 import type { Member, SeedContext } from './residents';
@@ -42,7 +42,7 @@ export async function seedFeed({ firestore, mali, anan, niran, fon, emma, somcha
       id: 'post-boxes',
       author: niran,
       text: 'Moving boxes to give away, all in good shape. Pick up from tower B lobby.',
-      createdAt: getRecentTime(25),
+      createdAt: getTimeMinutesAgo(25),
       photos: [drawPackage('brown'), drawPackage('white')],
       comments: [
         [emma, 'Could I take three of the big ones?'],
@@ -55,7 +55,7 @@ export async function seedFeed({ firestore, mali, anan, niran, fon, emma, somcha
       id: 'post-badminton',
       author: fon,
       text: 'เย็นนี้มีใครอยากตีแบดด้วยกันไหมคะ ขาดอีกหนึ่งคน',
-      createdAt: getRecentTime(130),
+      createdAt: getTimeMinutesAgo(130),
       comments: [
         [anan, 'ผมไปด้วยครับ กี่โมงดี'],
         [fon, 'หกโมงครึ่ง เจอกันที่ล็อบบี้ค่ะ'],
@@ -65,7 +65,7 @@ export async function seedFeed({ firestore, mali, anan, niran, fon, emma, somcha
       id: 'post-sunset',
       author: mali,
       text: 'The river from the rooftop this evening. Worth the lift ride.',
-      createdAt: getDayTime(-1, '18:20'),
+      createdAt: getTimeOnDay(-1, '18:20'),
       photos: [drawSunset()],
       comments: [[emma, 'Beautiful! I did not know that we could go up there.']],
     },
@@ -73,13 +73,13 @@ export async function seedFeed({ firestore, mali, anan, niran, fon, emma, somcha
       id: 'post-advert',
       author: emma,
       text: 'Big discount on my friend’s skincare range, this week only. Message me to order!',
-      createdAt: getDayTime(-3, '21:05'),
+      createdAt: getTimeOnDay(-3, '21:05'),
     },
     {
       id: 'post-plants',
       author: somchai,
       text: 'แบ่งต้นไม้ให้เพื่อนบ้านครับ มารับได้ที่หน้าบ้าน 88/21',
-      createdAt: getDayTime(-2, '08:40'),
+      createdAt: getTimeOnDay(-2, '08:40'),
       photos: [drawPlants()],
     },
   ];
@@ -92,6 +92,6 @@ export async function seedFeed({ firestore, mali, anan, niran, fon, emma, somcha
     targetId: 'post-advert',
     reporterId: niran.userId,
     reason: 'Spam or advertising',
-    createdAt: new Date(getDayTime(-2, '07:50')),
+    createdAt: new Date(getTimeOnDay(-2, '07:50')),
   });
 }

@@ -1,4 +1,4 @@
-import { getDayTime, getRecentTime } from './clock';
+import { getTimeMinutesAgo, getTimeOnDay } from './clock';
 import { type BoxStyle, drawPackage } from './images/package';
 import { encodePhotos } from './images/render';
 import { createNotification } from './notifications';
@@ -28,7 +28,7 @@ export async function seedPackages({ office, firestore, mali, maliInVillage, nir
         eventType: 'package_arrived',
         refId: id,
         title: record.carrier,
-        read: record.arrivedAt < getDayTime(-1, '00:00'),
+        read: record.arrivedAt < getTimeOnDay(-1, '00:00'),
         createdAt: record.arrivedAt,
       });
     }
@@ -40,33 +40,33 @@ export async function seedPackages({ office, firestore, mali, maliInVillage, nir
       recipient: mali,
       carrier: 'Flash Express',
       boxStyles: ['brown', 'flat'],
-      arrivedAt: getRecentTime(50),
+      arrivedAt: getTimeMinutesAgo(50),
     },
-    { recipient: mali, carrier: 'Thailand Post', boxStyles: ['white'], arrivedAt: getDayTime(-2, '14:20') },
+    { recipient: mali, carrier: 'Thailand Post', boxStyles: ['white'], arrivedAt: getTimeOnDay(-2, '14:20') },
     {
       id: 'package-collected',
       recipient: mali,
       carrier: 'J&T Express',
       boxStyles: ['tall'],
-      arrivedAt: getDayTime(-5, '11:35'),
-      collectedAt: getDayTime(-5, '18:42'),
+      arrivedAt: getTimeOnDay(-5, '11:35'),
+      collectedAt: getTimeOnDay(-5, '18:42'),
     },
     {
       recipient: mali,
       carrier: 'SPX Express',
       boxStyles: ['flat'],
-      arrivedAt: getDayTime(-11, '15:08'),
-      collectedAt: getDayTime(-10, '08:15'),
+      arrivedAt: getTimeOnDay(-11, '15:08'),
+      collectedAt: getTimeOnDay(-10, '08:15'),
     },
     {
       recipient: mali,
       carrier: 'Thailand Post',
       boxStyles: ['white'],
-      arrivedAt: getDayTime(-23, '10:47'),
-      collectedAt: getDayTime(-23, '19:03'),
+      arrivedAt: getTimeOnDay(-23, '10:47'),
+      collectedAt: getTimeOnDay(-23, '19:03'),
     },
-    { recipient: maliInVillage, carrier: 'ไปรษณีย์ไทย', boxStyles: ['tall'], arrivedAt: getDayTime(-2, '10:12') },
-    { recipient: niran, carrier: 'DHL', boxStyles: ['flat'], arrivedAt: getDayTime(-1, '16:30') },
+    { recipient: maliInVillage, carrier: 'ไปรษณีย์ไทย', boxStyles: ['tall'], arrivedAt: getTimeOnDay(-2, '10:12') },
+    { recipient: niran, carrier: 'DHL', boxStyles: ['flat'], arrivedAt: getTimeOnDay(-1, '16:30') },
   ];
   await Promise.all(packages.map(seedPackage));
 }

@@ -1,6 +1,6 @@
 import type { Office } from '../office/connect';
 import { DEMO_INVITE_CODES } from './accounts';
-import { getDayTime } from './clock';
+import { getTimeOnDay } from './clock';
 
 export const CONDOMINIUM_ID = 'suan-rim-nam';
 export const VILLAGE_ID = 'baan-lamduan';
@@ -62,7 +62,7 @@ export async function seedProjects(office: Office): Promise<void> {
     office.issueInviteCode({
       code: DEMO_INVITE_CODES.expired,
       unitId: UNITS.vacant.id,
-      expiresAt: getDayTime(-3, '24:00'),
+      expiresAt: getTimeOnDay(-3, '24:00'),
     }),
     office.issueInviteCode({ code: DEMO_INVITE_CODES.unsupported, unitId: UNITS.unsupported.id }),
   ]);

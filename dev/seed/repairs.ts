@@ -1,6 +1,6 @@
 import { REPAIR_STATUS_TRANSITIONS, type RepairRequest } from '@chaikha/domain';
 
-import { getDayTime, getRecentTime } from './clock';
+import { getTimeMinutesAgo, getTimeOnDay } from './clock';
 import { drawCorridor, drawLeakingTap } from './images/scenes';
 import type { Member, SeedContext } from './residents';
 
@@ -41,8 +41,8 @@ export async function seedRepairs({ firestore, mali, fon }: SeedContext): Promis
       location: 'home',
       description: 'The kitchen tap keeps dripping, even when it is closed tight.',
       photos: [drawLeakingTap()],
-      createdAt: getDayTime(-2, '20:15'),
-      changes: [{ status: 'scheduled', changedAt: getRecentTime(1), scheduledAt: getDayTime(2, '14:00') }],
+      createdAt: getTimeOnDay(-2, '20:15'),
+      changes: [{ status: 'scheduled', changedAt: getTimeMinutesAgo(1), scheduledAt: getTimeOnDay(2, '14:00') }],
     },
     {
       id: 'repair-done',
@@ -50,11 +50,11 @@ export async function seedRepairs({ firestore, mali, fon }: SeedContext): Promis
       category: 'air_conditioning',
       location: 'home',
       description: 'Water drips from the bedroom air conditioner after an hour.',
-      createdAt: getDayTime(-16, '08:05'),
+      createdAt: getTimeOnDay(-16, '08:05'),
       changes: [
-        { status: 'scheduled', changedAt: getDayTime(-16, '09:30'), scheduledAt: getDayTime(-14, '10:00') },
-        { status: 'in_progress', changedAt: getDayTime(-14, '10:06') },
-        { status: 'done', changedAt: getDayTime(-14, '11:20') },
+        { status: 'scheduled', changedAt: getTimeOnDay(-16, '09:30'), scheduledAt: getTimeOnDay(-14, '10:00') },
+        { status: 'in_progress', changedAt: getTimeOnDay(-14, '10:06') },
+        { status: 'done', changedAt: getTimeOnDay(-14, '11:20') },
       ],
     },
     {
@@ -63,11 +63,11 @@ export async function seedRepairs({ firestore, mali, fon }: SeedContext): Promis
       category: 'other',
       location: 'home',
       description: 'My washing machine does not spin.',
-      createdAt: getDayTime(-48, '19:30'),
+      createdAt: getTimeOnDay(-48, '19:30'),
       changes: [
         {
           status: 'declined',
-          changedAt: getDayTime(-47, '09:10'),
+          changedAt: getTimeOnDay(-47, '09:10'),
           declineReason: 'We cannot repair private appliances. The office can give you a list of repair shops.',
         },
       ],
@@ -79,7 +79,7 @@ export async function seedRepairs({ firestore, mali, fon }: SeedContext): Promis
       location: 'common_area',
       description: 'ไฟทางเดินชั้น 8 หน้าลิฟต์ดับค่ะ',
       photos: [drawCorridor()],
-      createdAt: getRecentTime(110),
+      createdAt: getTimeMinutesAgo(110),
       changes: [],
     },
   ];

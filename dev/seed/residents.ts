@@ -5,7 +5,7 @@ import type { OfficeConnection } from '../office/connect';
 import type { EmulatorClient } from '../office/emulator-client';
 import { createMediaClient } from '../office/media-client';
 import { DEMO_INVITE_CODES, DEMO_RESIDENTS } from './accounts';
-import { getDayTime } from './clock';
+import { getTimeOnDay } from './clock';
 import { UNITS } from './projects';
 
 interface Account {
@@ -34,7 +34,7 @@ export async function seedResidents({ office, firestore, emulators }: OfficeConn
     { id: unitId, projectId, label: unitLabel }: Unit,
     { dayCount, ...invite }: Tenure,
   ) {
-    const moveInAt = getDayTime(-dayCount, '10:00');
+    const moveInAt = getTimeOnDay(-dayCount, '10:00');
     const { code } = await office.issueInviteCode({ ...invite, unitId, moveInAt });
     const { membershipId } = await emulators.callFunction(
       'redeemInviteCode',
@@ -81,7 +81,7 @@ export async function seedResidents({ office, firestore, emulators }: OfficeConn
   ]);
 
   const devices = await firestore.collection('devices').where('userId', '==', mali.userId).get();
-  await Promise.all(devices.docs.map(({ ref }) => ref.update({ lastSeen: new Date(getDayTime(-2, '21:14')) })));
+  await Promise.all(devices.docs.map(({ ref }) => ref.update({ lastSeen: new Date(getTimeOnDay(-2, '21:14')) })));
 
   return { mali, maliInVillage, anan, niran, fon, emma, somchai };
 }
