@@ -9,6 +9,14 @@ const ALLOWED_FEATURE_IMPORTS = { chat: ['moderation'], community: ['moderation'
 const SHIPPED_PATHS = ['./index.tsx', './app', './src', './domain', './functions'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'benchmarks/app/**'];
 
+// tsc, Node and Chromium accept these, so a use would fail only on a phone.
+const HERMES_UNSUPPORTED_METHODS = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+].map((method) => ({ ...method, message: 'Hermes does not implement it.' }));
+
 const importZones = [
   { target: SHIPPED_PATHS, from: ['./dev', './tests', './benchmarks'] },
   { target: ['./domain'], from: ['./src', './app', './functions'] },
@@ -61,6 +69,11 @@ module.exports = defineConfig([
         { selector: 'Literal[value=/^(#[0-9a-f]{3,8}|rgba?\\(.*)$/i]', message: 'Take colours from src/theme.' },
       ],
     },
+  },
+  {
+    files: ['index.tsx', '{app,src,domain/src}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-properties': ['error', ...HERMES_UNSUPPORTED_METHODS] },
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },

@@ -11,7 +11,7 @@ const TEXT_PAIRS = [
     ['text', background],
   ]),
   ...['primary', 'destructive', 'badge'].map((fill) => ['onPrimary', fill]),
-  ...['header', 'heroMiddle', 'heroBottom', 'inverse'].map((fill) => ['onHeader', fill]),
+  ...['header', 'heroMiddle', 'heroBottom', 'inverse', 'black'].map((fill) => ['onHeader', fill]),
   ...['onHeaderMuted', 'onHeaderWarning'].flatMap((name) => ['header', 'heroMiddle'].map((fill) => [name, fill])),
   ...['onWhite', 'onWhiteLink'].map((name) => [name, 'white']),
   ...['onInverseSuccess', 'onInverseError'].map((name) => [name, 'inverse']),

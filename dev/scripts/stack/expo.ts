@@ -22,7 +22,8 @@ export async function startExpo({ port, lanAddress, logPath }: ExpoOptions): Pro
     stdio: logFile ? ['ignore', logFile.fd, logFile.fd] : 'inherit',
     env: {
       ...process.env,
-      EXPO_OFFLINE: '1',
+      // Expo Go on an iPhone requires the signed-in CLI user, whom offline mode omits from the manifest.
+      ...(!lanAddress && { EXPO_OFFLINE: '1' }),
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_BONJOUR: '0',
       REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,

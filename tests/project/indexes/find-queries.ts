@@ -24,7 +24,7 @@ function getMethodName(node: ts.Node): string | undefined {
     : undefined;
 }
 
-function throwUnreadable(node: ts.Node): never {
+function throwUnresolvedQueryError(node: ts.Node): never {
   throw new Error(`${getLocation(node)}: cannot determine the query from "${node.getText()}"; write it with literals.`);
 }
 
@@ -48,7 +48,7 @@ function readCollectionIds(resolver: ValueResolver, path: ts.Node): string[] {
 /** Reads an Admin SDK chain, such as `firestore.collection('posts').where(...).orderBy(...)`. */
 function readChain(resolver: ValueResolver, node: ts.Node): Omit<QueryShape, 'location'>[] {
   return resolver.resolveValues(node).flatMap((call) => {
-    const methodName = getMethodName(call) ?? throwUnreadable(node);
+    const methodName = getMethodName(call) ?? throwUnresolvedQueryError(node);
     const queryScope = SCOPE_BY_METHOD[methodName];
     if (queryScope)
       return readCollectionIds(resolver, call.arguments[0]).map((collectionId) => ({
@@ -76,7 +76,7 @@ function findChainQueries(resolver: ValueResolver, sourceFile: ts.SourceFile): Q
 function readArrays(resolver: ValueResolver, node: ts.Node): (readonly ts.Node[])[] {
   return resolver
     .resolveValues(node)
-    .map((value) => (ts.isArrayLiteralExpression(value) ? value.elements : throwUnreadable(node)));
+    .map((value) => (ts.isArrayLiteralExpression(value) ? value.elements : throwUnresolvedQueryError(node)));
 }
 
 function readTuple(resolver: ValueResolver, node: ts.Node): Clause[][] {

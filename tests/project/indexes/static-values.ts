@@ -5,11 +5,11 @@ export const UNKNOWN_NAME = '<unknown>';
 
 export function findNodes(root: ts.Node, predicate, shouldEnter = (_node: ts.Node) => true) {
   const matches = [];
-  const visit = (node: ts.Node) => {
+  const visitNode = (node: ts.Node) => {
     if (predicate(node)) matches.push(node);
-    if (shouldEnter(node)) ts.forEachChild(node, visit);
+    if (shouldEnter(node)) ts.forEachChild(node, visitNode);
   };
-  ts.forEachChild(root, visit);
+  ts.forEachChild(root, visitNode);
   return matches;
 }
 
