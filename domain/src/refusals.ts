@@ -45,6 +45,7 @@ export const ERROR_CODE_BY_REASON = {
   booking_not_cancellable: 'failed-precondition',
 
   repairs_not_enabled: 'failed-precondition',
+  repair_quota_exceeded: 'resource-exhausted',
   repair_not_cancellable: 'failed-precondition',
   repair_not_rateable: 'failed-precondition',
 } as const;

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { addDays } from './dates';
 import { calculateOutstandingSatang, type Invoice } from './invoices';
+import { buildInvoice } from './invoices.fixture';
 import { convertToBaht, convertToSatang } from './money';
 import { calculateExcessSatang } from './payments';
 import { calculateSettlement } from './settlement';
@@ -9,19 +10,8 @@ import { calculateSettlement } from './settlement';
 const CURRENT_TIME = new Date('2027-01-10T12:00:00+07:00');
 const REPORT = { id: 'report', unitId: 'unit', status: 'approved', amount: 1500, receiptId: 'receipt' } as const;
 
-function createInvoice(fields: Partial<Invoice> = {}): Invoice {
-  return {
-    id: 'invoice',
-    unitId: 'unit',
-    period: '2027-01',
-    items: [],
-    total: 1500,
-    paidAmount: 0,
-    dueDate: '2027-01-15',
-    status: 'pending',
-    activeReportId: REPORT.id,
-    ...fields,
-  };
+function buildReportedInvoice(fields: Partial<Invoice> = {}): Invoice {
+  return buildInvoice({ status: 'pending', activeReportId: REPORT.id, ...fields });
 }
 
 function settleInvoices(reportFields: object, invoices: Invoice[]) {
@@ -35,7 +25,9 @@ function settleInvoices(reportFields: object, invoices: Invoice[]) {
 }
 
 test('a covered invoice becomes paid and links the receipt after its earlier ones', () => {
-  const { invoices } = settleInvoices({ amount: 1000 }, [createInvoice({ paidAmount: 500, receiptIds: ['earlier'] })]);
+  const { invoices } = settleInvoices({ amount: 1000 }, [
+    buildReportedInvoice({ paidAmount: 500, receiptIds: ['earlier'] }),
+  ]);
 
   expect(invoices).toMatchObject([
     { status: 'paid', paidAmount: 1500, activeReportId: null, receiptIds: ['earlier', 'receipt'] },
@@ -44,8 +36,8 @@ test('a covered invoice becomes paid and links the receipt after its earlier one
 
 test('0.30 baht pays invoices of 0.10 and 0.20 exactly', () => {
   const { invoices, excessSatang } = settleInvoices({ amount: 0.3 }, [
-    createInvoice({ id: 'a', total: 0.1 }),
-    createInvoice({ id: 'b', total: 0.2 }),
+    buildReportedInvoice({ id: 'a', total: 0.1 }),
+    buildReportedInvoice({ id: 'b', total: 0.2 }),
   ]);
 
   expect(invoices).toMatchObject([{ status: 'paid' }, { status: 'paid' }]);
@@ -56,15 +48,15 @@ test.each([
   ['2027-01-15', 'unpaid'],
   ['2027-01-09', 'overdue'],
 ])('a short transfer returns an invoice due on %s to %s', (dueDate, status) => {
-  const { invoices } = settleInvoices({ approvedAmount: 500 }, [createInvoice({ dueDate })]);
+  const { invoices } = settleInvoices({ approvedAmount: 500 }, [buildReportedInvoice({ dueDate })]);
 
   expect(invoices).toMatchObject([{ status, paidAmount: 500, activeReportId: null }]);
 });
 
 test('pays the oldest due date first', () => {
   const { allocations } = settleInvoices({ amount: 2000 }, [
-    createInvoice({ id: 'february', dueDate: '2027-02-15' }),
-    createInvoice({ id: 'january' }),
+    buildReportedInvoice({ id: 'february', dueDate: '2027-02-15' }),
+    buildReportedInvoice({ id: 'january' }),
   ]);
 
   expect(allocations).toEqual([
@@ -74,26 +66,29 @@ test('pays the oldest due date first', () => {
 });
 
 test('an invoice that receives nothing is released without the receipt', () => {
-  const { invoices } = settleInvoices({}, [createInvoice(), createInvoice({ id: 'later', dueDate: '2027-02-15' })]);
+  const { invoices } = settleInvoices({}, [
+    buildReportedInvoice(),
+    buildReportedInvoice({ id: 'later', dueDate: '2027-02-15' }),
+  ]);
 
   expect(invoices[1]).toMatchObject({ status: 'unpaid', activeReportId: null, receiptIds: [] });
 });
 
 test('a rejection allocates nothing', () => {
-  const { allocations, invoices } = settleInvoices({ status: 'rejected' }, [createInvoice()]);
+  const { allocations, invoices } = settleInvoices({ status: 'rejected' }, [buildReportedInvoice()]);
 
   expect(allocations).toEqual([]);
   expect(invoices).toMatchObject([{ status: 'unpaid', paidAmount: 0, activeReportId: null }]);
 });
 
 test('an invoice that another report holds stays pending', () => {
-  const { invoices } = settleInvoices({ amount: 500 }, [createInvoice({ activeReportId: 'other' })]);
+  const { invoices } = settleInvoices({ amount: 500 }, [buildReportedInvoice({ activeReportId: 'other' })]);
 
   expect(invoices).toMatchObject([{ status: 'pending', paidAmount: 500, activeReportId: 'other' }]);
 });
 
 test('an invoice moved to another unit is released unpaid', () => {
-  const { invoices } = settleInvoices({}, [createInvoice({ unitId: 'other' })]);
+  const { invoices } = settleInvoices({}, [buildReportedInvoice({ unitId: 'other' })]);
 
   expect(invoices).toMatchObject([{ status: 'unpaid', paidAmount: 0, activeReportId: null }]);
 });
@@ -104,7 +99,7 @@ test('conserves money for any invoices and amount', () => {
     .array(fc.tuple(satangArbitrary, satangArbitrary, fc.nat(60), fc.constantFrom('pending', 'paid')), { maxLength: 8 })
     .map((rows) =>
       rows.map(([totalSatang, paidSatang, dayCount, status], index) =>
-        createInvoice({
+        buildReportedInvoice({
           id: `invoice${index}`,
           total: convertToBaht(totalSatang),
           paidAmount: convertToBaht(paidSatang),

@@ -13,8 +13,9 @@ import {
   waitForDeletion,
   waitForDocuments,
 } from '../support';
-import { firestore, officeMedia } from './accounts-support/office-connection';
-import { createComment, createMessage, createPost } from './accounts-support/requests';
+import { createComments, createMessages, createPosts } from '../support/community';
+import { officeFirestore, officeMedia } from './support/office-connection';
+import { buildRepairInput } from './support/requests';
 
 /** Uses every feature as one resident, deletes the account and waits for the job. */
 async function deleteUsedAccount(shouldDeleteContent: boolean) {
@@ -22,19 +23,26 @@ async function deleteUsedAccount(shouldDeleteContent: boolean) {
   const { userId, unitId, projectId, membershipId, email, displayName } = resident;
   const neighbour = await createResidentWithHome({ projectId });
   const roomChatId = getRoomChatId(projectId);
-  const upload = (kind: ResidentMediaKind) => resident.uploadMedia({ kind, membershipId });
+  const officeChatId = getOfficeChatId(membershipId);
+  const text = 'Hello';
+  const uploadPhoto = (kind: ResidentMediaKind) => resident.uploadMedia({ kind, membershipId });
 
   await signInResident({ email, displayName });
   await callFunction('requestSignInCode', { email, locale: 'en' });
 
-  const photoKeys = [await upload('post'), await upload('room_chat'), await upload('office_chat')];
-  const neighbourPostPath = await createPost(neighbour);
+  const photoKeys = [await uploadPhoto('post'), await uploadPhoto('room_chat'), await uploadPhoto('office_chat')];
+  const [neighbourPostId] = await createPosts(neighbour, [{ text }]);
+  const [postId] = await createPosts(resident, [{ text, photoKeys: [photoKeys[0]] }]);
+  const [roomMessageId] = await createMessages(roomChatId, resident, [{ text, photoKeys: [photoKeys[1]] }]);
+  const [officeMessageId] = await createMessages(officeChatId, resident, [{ text, photoKeys: [photoKeys[2]] }]);
+  const [commentId] = await createComments(neighbourPostId, resident, [{ text }]);
   const contentPaths = [
-    await createPost(resident, [photoKeys[0]!]),
-    await createMessage(resident, roomChatId, [photoKeys[1]!]),
-    await createMessage(resident, getOfficeChatId(membershipId), [photoKeys[2]!]),
-    await createComment(resident, neighbourPostPath),
+    `posts/${postId}`,
+    `chats/${roomChatId}/messages/${roomMessageId}`,
+    `chats/${officeChatId}/messages/${officeMessageId}`,
+    `comments/${commentId}`,
   ];
+
   const blockPath = `blocks/${neighbour.userId}_${userId}`;
   await neighbour.setDocument(blockPath, { blockerId: neighbour.userId, blockedId: userId, blockedName: displayName });
   await resident.setDocument(`blocks/${userId}_${neighbour.userId}`, {
@@ -53,20 +61,13 @@ async function deleteUsedAccount(shouldDeleteContent: boolean) {
   const { reportId, slipKey } = await reportPayment(resident, { invoiceIds: [invoice.id] });
 
   await office.updateProject({ projectId, isRepairEnabled: true });
-  const repairPhotoKey = await upload('repair');
-  const { repairId } = await resident.createRepairRequest({
-    repairId: createId(),
-    unitId,
-    category: 'plumbing',
-    location: 'home',
-    description: 'The tap drips.',
-    photoKeys: [repairPhotoKey],
-  });
+  const repairPhotoKey = await uploadPhoto('repair');
+  const { repairId } = await resident.createRepairRequest(buildRepairInput(unitId, { photoKeys: [repairPhotoKey] }));
 
   const { id: facilityId } = await office.createFacility({ projectId });
   const pastBooking = await office.createBooking({ facilityId, unitId, userId, start: Date.now() - DAY_MS });
   const futureBooking = await office.createBooking({ facilityId, unitId, userId, start: Date.now() + DAY_MS });
-  const unusedKeys = [await upload('slip'), await upload('post')];
+  const unusedKeys = [await uploadPhoto('slip'), await uploadPhoto('post')];
 
   await resident.deleteAccount({ shouldDeleteContent });
   await waitForDeletion(`accountDeletions/${userId}`);
@@ -78,7 +79,7 @@ async function deleteUsedAccount(shouldDeleteContent: boolean) {
     photoKeys,
     unusedKeys,
     blockPath,
-    neighbourPostPath,
+    neighbourPostPath: `posts/${neighbourPostId}`,
     futureBookingPath: `bookings/${futureBooking.id}`,
     unitRecordPaths: [`paymentReports/${reportId}`, `repairRequests/${repairId}`, `bookings/${pastBooking.id}`],
     unitRecordKeys: [slipKey, repairPhotoKey],
@@ -86,7 +87,7 @@ async function deleteUsedAccount(shouldDeleteContent: boolean) {
 }
 
 async function findPathsContaining(texts: string[]) {
-  const queries = [...(await firestore.listCollections()), firestore.collectionGroup('messages')];
+  const queries = [...(await officeFirestore.listCollections()), officeFirestore.collectionGroup('messages')];
   const documents = (await Promise.all(queries.map((query) => query.get()))).flatMap(({ docs }) => docs);
   return documents
     .filter((document) => texts.some((text) => JSON.stringify([document.id, document.data()]).includes(text)))
@@ -147,14 +148,16 @@ describe.each([false, true])('with shouldDeleteContent %s', (shouldDeleteContent
     expect(await Promise.all(account.unusedKeys.map((key) => getDocument(`media/${key}`)))).toEqual([null, null]);
   });
 
-  test("leaves other users' content alone", async () => {
+  test("leaves other users' content unchanged", async () => {
     expect(await getDocument(account.neighbourPostPath)).toMatchObject({ authorId: account.neighbour.userId });
   });
 
   test(`${shouldDeleteContent ? 'erases' : 'anonymises'} posts, messages and comments`, async () => {
-    const expected = shouldDeleteContent ? null : { authorId: null, authorName: FORMER_RESIDENT_NAME, text: 'Hello' };
+    const expectedContent = shouldDeleteContent
+      ? null
+      : { authorId: null, authorName: FORMER_RESIDENT_NAME, text: 'Hello' };
 
-    expect(await Promise.all(account.contentPaths.map(getDocument))).toMatchObject(Array(4).fill(expected));
+    expect(await Promise.all(account.contentPaths.map(getDocument))).toMatchObject(Array(4).fill(expectedContent));
   });
 
   test(`${shouldDeleteContent ? 'erases' : 'keeps'} the photos of posts and messages`, async () => {
@@ -175,7 +178,7 @@ test("keeps an anonymised post's photo readable by neighbours", async () => {
   const author = await createResidentWithHome();
   const neighbour = await createResidentWithHome({ projectId: author.projectId });
   const key = await author.uploadMedia({ kind: 'post', membershipId: author.membershipId });
-  await createPost(author, [key]);
+  await createPosts(author, [{ text: '', photoKeys: [key] }]);
 
   await author.deleteAccount({ shouldDeleteContent: false });
   await waitForDeletion(`accountDeletions/${author.userId}`);

@@ -1,4 +1,4 @@
-import './accounts-support/isolated-project';
+import './support/isolated-project';
 
 import { MAX_PDF_BYTES } from '@chaikha/domain';
 import { randomBytes } from 'node:crypto';
@@ -7,16 +7,13 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { createDiskBlobStore } from '../../dev/media/disk-blob-store';
-import { firestore } from '../../functions/src/core/database';
 import { firestoreBlobStore } from '../../functions/src/media/firestore-blob-store';
 import { createId } from '../support';
+import { firestore } from './support/documents';
 
 const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'chaikha-blobs-'));
 
-afterAll(async () => {
-  rmSync(temporaryDirectory, { recursive: true });
-  await firestore.terminate();
-});
+afterAll(() => rmSync(temporaryDirectory, { recursive: true }));
 
 describe.each([
   ['disk', createDiskBlobStore(() => path.join(temporaryDirectory, 'media'))],

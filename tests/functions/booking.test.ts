@@ -1,20 +1,19 @@
 import { addDays, getBangkokTime, getDateKey, getFacilityAvailabilityId, HOUR_MS } from '@chaikha/domain';
 
+import { allowConsoleMessage } from '../support/console-guard';
+import { createId } from '../support/ids';
 import {
   captureChange,
-  createId,
-  createMember,
-  createNeighbour,
-  expectRefusal,
+  createDocument,
   findDocuments,
-  listNotifications,
-  type Member,
   readDocument,
   removeDocument,
-  runTrigger,
   writeDocument,
-} from './handler-harness';
-import { allowConsoleMessage } from '../support/console-guard';
+} from './support/documents';
+import { runTrigger } from './support/handlers';
+import { createMember, createNeighbour, type Member } from './support/members';
+import { listNotifications } from './support/records';
+import { expectRaceOutcome, expectRefusal } from './support/refusals';
 
 const TODAY = getDateKey(Date.now());
 const BOOKING_DAY = addDays(TODAY, 2);
@@ -27,8 +26,7 @@ function getTime(clockTime: string, dateKey = BOOKING_DAY): Date {
 async function createFacilityWithMember(facilityFields = {}) {
   const member = await createMember();
   const { projectId } = member;
-  const facilityId = createId();
-  await writeDocument(`facilities/${facilityId}`, {
+  const { id: facilityId } = await createDocument('facilities', {
     projectId,
     name: 'Badminton court',
     slotMinutes: 30,
@@ -45,17 +43,15 @@ async function createFacilityWithMember(facilityFields = {}) {
     async bookSlot(start: Date, booker: Member = member, id = createId()) {
       const path = `bookings/${id}`;
       const input = { bookingId: id, facilityId, unitId: booker.unitId, start: start.toISOString() };
-      return { id, path, change: await captureChange(path, () => booker.call('createBooking', input)) };
+      return { id, path, change: await captureChange(path, () => booker.callFunction('createBooking', input)) };
     },
-    async writeOfficeBooking(start: Date, end: Date, fields = {}) {
-      const id = createId();
-      const path = `bookings/${id}`;
+    writeOfficeBooking(start: Date, end: Date, fields = {}) {
       const booking = { projectId, facilityId, unitId: 'other', userId: null, start, end, status: 'approved' };
-      return { id, path, change: await writeDocument(path, { ...booking, ...fields }) };
+      return createDocument('bookings', { ...booking, ...fields });
     },
     async readBusyStarts(dateKey = BOOKING_DAY): Promise<Date[]> {
       const availability = await readDocument(`facilityAvailability/${getFacilityAvailabilityId(facilityId, dateKey)}`);
-      return availability?.busyIntervals.map(({ start }: any) => start.toDate()) ?? [];
+      return availability?.busyIntervals.map(({ start }) => start.toDate()) ?? [];
     },
   };
 }
@@ -88,7 +84,7 @@ describe('createBooking', () => {
     ['booking_too_far_ahead', new Date('9999-12-31T23:30:00Z')],
     ['booking_outside_hours', getTime('22:00')],
     ['booking_off_grid', getTime('18:10')],
-  ])('refuses with %s', async (reason, start) => {
+  ])('refuses with %s at %p', async (reason, start) => {
     const { bookSlot } = await createFacilityWithMember();
 
     await expectRefusal(bookSlot(start), reason);
@@ -166,17 +162,18 @@ describe('createBooking', () => {
     const { member, facilityId, bookSlot } = await createFacilityWithMember();
     const neighbours = await Promise.all(Array.from({ length: 20 }, () => createNeighbour(member)));
 
-    const results = await Promise.allSettled(neighbours.map((neighbour) => bookSlot(getTime('18:00'), neighbour)));
+    const requests = neighbours.map((neighbour) => bookSlot(getTime('18:00'), neighbour));
 
+    await expectRaceOutcome(requests, 1, 'booking_overlap');
     expect(await findDocuments('bookings', 'facilityId', facilityId)).toHaveLength(1);
-    expect(results.filter((result) => result.status === 'fulfilled')).toHaveLength(1);
   });
 
   test('the limit holds when one unit books different days at once', async () => {
     const { facilityId, bookSlot } = await createFacilityWithMember();
 
-    await Promise.allSettled([2, 3, 4, 5, 6].map((dayCount) => bookSlot(getTime('18:00', addDays(TODAY, dayCount)))));
+    const requests = [2, 3, 4, 5, 6].map((dayCount) => bookSlot(getTime('18:00', addDays(TODAY, dayCount))));
 
+    await expectRaceOutcome(requests, 2, 'booking_limit_reached');
     expect(await findDocuments('bookings', 'facilityId', facilityId)).toHaveLength(2);
   });
 });
@@ -186,8 +183,8 @@ describe('cancelBooking', () => {
     const { member, bookSlot } = await createFacilityWithMember();
     const { id: bookingId, path } = await bookSlot(getTime('18:00'));
 
-    await member.call('cancelBooking', { bookingId });
-    await member.call('cancelBooking', { bookingId });
+    await member.callFunction('cancelBooking', { bookingId });
+    await member.callFunction('cancelBooking', { bookingId });
 
     expect(await readDocument(path)).toMatchObject({ status: 'cancelled' });
   });
@@ -196,22 +193,22 @@ describe('cancelBooking', () => {
     const { member, bookSlot } = await createFacilityWithMember();
     const { id: bookingId } = await bookSlot(getTime('18:00'));
 
-    await expectRefusal((await createMember(member)).call('cancelBooking', { bookingId }), 'not_owner');
+    await expectRefusal((await createMember(member)).callFunction('cancelBooking', { bookingId }), 'not_owner');
   });
 
   test.each([
     ['started', { start: new Date(Date.now() - HOUR_MS) }],
     ['rejected', { status: 'rejected' }],
-  ])('refuses a %s booking', async (_, fields) => {
+  ])('refuses a %s booking', async (_description, fields) => {
     const { member, bookSlot } = await createFacilityWithMember();
     const { id: bookingId, path } = await bookSlot(getTime('18:00'));
     await writeDocument(path, fields);
 
-    await expectRefusal(member.call('cancelBooking', { bookingId }), 'booking_not_cancellable');
+    await expectRefusal(member.callFunction('cancelBooking', { bookingId }), 'booking_not_cancellable');
   });
 
   test('refuses a missing booking', async () => {
-    await expectRefusal((await createMember()).call('cancelBooking', { bookingId: 'missing' }), 'not_found');
+    await expectRefusal((await createMember()).callFunction('cancelBooking', { bookingId: 'missing' }), 'not_found');
   });
 });
 
@@ -220,7 +217,7 @@ describe('onBookingWritten', () => {
     ['a rejection', (path: string) => writeDocument(path, { status: 'rejected' })],
     ['a cancellation', (path: string) => writeDocument(path, { status: 'cancelled' })],
     ['a deletion', removeDocument],
-  ])('%s frees the slot, also when the creation event arrives after it', async (_, endBooking) => {
+  ])('%s frees the slot, also when the creation event arrives after it', async (_description, endBooking) => {
     const { bookSlot, readBusyStarts } = await createFacilityWithMember();
     const booking = await bookSlot(getTime('18:00'));
     await bookSlot(getTime('20:00'));
@@ -280,7 +277,7 @@ describe('onBookingWritten', () => {
     const { member, bookSlot } = await createFacilityWithMember();
     const { id, path } = await bookSlot(getTime('18:00'));
     const approval = await writeDocument(path, { status: 'approved' });
-    await member.call('cancelBooking', { bookingId: id });
+    await member.callFunction('cancelBooking', { bookingId: id });
 
     await runTrigger('onBookingWritten', approval);
 

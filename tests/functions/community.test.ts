@@ -1,24 +1,16 @@
-import { getContentReportId, getOfficeChatId, getRoomChatId } from '@chaikha/domain';
+import { type ContentType, getContentReportId, getOfficeChatId, getRoomChatId } from '@chaikha/domain';
 
-import { PHOTO_JPEG } from '../support/images';
-import {
-  blobs,
-  createId,
-  createMember,
-  findDocuments,
-  listNotifications,
-  type Member,
-  readDocument,
-  removeDocument,
-  runTrigger,
-  writeDocument,
-} from './handler-harness';
 import { allowConsoleMessage } from '../support/console-guard';
+import { createId } from '../support/ids';
+import { PHOTO_JPEG } from '../support/images';
+import { createDocument, findDocuments, readDocument, removeDocument, writeDocument } from './support/documents';
+import { blobs, runTrigger } from './support/handlers';
+import { createMember, type Member } from './support/members';
+import { listNotifications } from './support/records';
 
 async function createContent(collectionPath: string, author: Member, fields = {}, id = createId()) {
-  const path = `${collectionPath}/${id}`;
   const content = { projectId: author.projectId, authorId: author.userId, text: 'Hello', hidden: false, ...fields };
-  return { id, path, projectId: author.projectId, change: await writeDocument(path, content) };
+  return { ...(await createDocument(collectionPath, content, id)), projectId: author.projectId };
 }
 
 type Content = Awaited<ReturnType<typeof createContent>>;
@@ -28,16 +20,11 @@ async function createPost(fields = {}) {
   return { author, post: await createContent('posts', author, { commentCount: 0, ...fields }) };
 }
 
-async function reportContent(targetType: 'post' | 'comment' | 'message', target: Content, reporterId = createId()) {
-  const path = `contentReports/${getContentReportId(targetType, target.id, reporterId)}`;
-  const change = await writeDocument(path, {
-    targetType,
-    targetId: target.id,
-    projectId: target.projectId,
-    reporterId,
-  });
-  await runTrigger('onContentReportCreated', change);
-  return { path, change };
+async function reportContent(targetType: ContentType, target: Content, reporterId = createId()) {
+  const fields = { targetType, targetId: target.id, projectId: target.projectId, reporterId };
+  const report = await createDocument('contentReports', fields, getContentReportId(targetType, target.id, reporterId));
+  await runTrigger('onContentReportCreated', report.change);
+  return report;
 }
 
 async function reportPost(post: Content, reportCount: number) {
@@ -61,7 +48,7 @@ describe('commentCount', () => {
   test.each([
     ['hidden', (path: string) => writeDocument(path, { hidden: true })],
     ['deleted', removeDocument],
-  ])('excludes a %s comment, also when its creation event arrives again', async (_, removeComment) => {
+  ])('excludes a %s comment, also when its creation event arrives again', async (_description, removeComment) => {
     const { author, post } = await createPost({ commentCount: 1 });
     const comment = await createContent('comments', author, { postId: post.id });
 
@@ -129,7 +116,7 @@ describe('auto-hide', () => {
 });
 
 describe('deletion', () => {
-  test('a post takes its comments and reports with it, also when the event repeats', async () => {
+  test("deletes a post's comments and reports, also when the event repeats", async () => {
     const { author, post } = await createPost();
     await createContent('comments', author, { postId: post.id });
     await reportPost(post, 1);
@@ -142,7 +129,7 @@ describe('deletion', () => {
     expect(await findDocuments('contentReports', 'targetId', post.id)).toEqual([]);
   });
 
-  test('a late deletion event spares a post created again under the same id', async () => {
+  test('a late event keeps the comments of a post created again under the same id', async () => {
     const { author, post } = await createPost();
     const deletion = await removeDocument(post.path);
     await createContent('posts', author, {}, post.id);
@@ -153,7 +140,7 @@ describe('deletion', () => {
     expect(await readDocument(comment.path)).toBeDefined();
   });
 
-  test('a comment takes its reports with it', async () => {
+  test("deletes a comment's reports", async () => {
     const { author, post } = await createPost();
     const comment = await createContent('comments', author, { postId: post.id });
     const report = await reportContent('comment', comment);
@@ -163,7 +150,7 @@ describe('deletion', () => {
     expect(await readDocument(report.path)).toBeUndefined();
   });
 
-  test('a room message takes its reports with it', async () => {
+  test("deletes a room message's reports", async () => {
     const author = await createMember();
     const message = await createContent(`chats/${getRoomChatId(author.projectId)}/messages`, author);
     const report = await reportContent('message', message);

@@ -1,5 +1,6 @@
 import { createId, getDocument, listDocuments, signInResident } from '../support';
-import { createDevice, expectRefusal } from './accounts-support/requests';
+import { expectRefusal } from './support/refusals';
+import { buildDevice } from './support/requests';
 
 test('deletes the session and the document of a signed-out device', async () => {
   const phone = await signInResident();
@@ -41,7 +42,7 @@ test("refuses to sign out another user's device", async () => {
 });
 
 test("replaces an installation's session when its user signs in again", async () => {
-  const device = createDevice();
+  const device = buildDevice();
   const { email, userId } = await signInResident({ device });
 
   const { sessionId } = await signInResident({ email, device });
@@ -50,7 +51,7 @@ test("replaces an installation's session when its user signs in again", async ()
 });
 
 test("ends the previous user's session and pushes when another user signs in on the installation", async () => {
-  const device = createDevice();
+  const device = buildDevice();
   const previousUser = await signInResident({ device });
   await previousUser.updateDocument(`devices/${previousUser.deviceId}`, { pushToken: 'previous-token' });
 
@@ -62,7 +63,7 @@ test("ends the previous user's session and pushes when another user signs in on 
 });
 
 test('does not store the installation id', async () => {
-  const device = createDevice();
+  const device = buildDevice();
 
   const { deviceId, sessionId } = await signInResident({ device });
 

@@ -3,17 +3,12 @@ import QRCode from 'qrcode';
 import sharp from 'sharp';
 
 import { getSlipFingerprint } from '../../functions/src/bills/slip-fingerprint';
-import {
-  createInvoice,
-  createMember,
-  createNeighbour,
-  decideReport,
-  expectRefusal,
-  type Member,
-  readDocument,
-  submitReport,
-} from './handler-harness';
 import { allowConsoleMessage } from '../support/console-guard';
+import { readDocument } from './support/documents';
+import { createMember, createNeighbour, type Member } from './support/members';
+import { decideReport, submitReport } from './support/payment-reports';
+import { createInvoice } from './support/records';
+import { expectRefusal } from './support/refusals';
 
 // Test vectors of maythiwat/promptparse (MIT), src/index.test.ts at 47cb7b5.
 const BANK_PAYLOAD = '004000060000010103002021900021231231212000115102TH91049C30';
@@ -39,7 +34,7 @@ async function drawSlip(payload: string): Promise<Buffer> {
     .toBuffer();
 }
 
-/** The defaults are the app's first attempt. It lowers both while the file exceeds the size limit. */
+/** Re-encodes as a JPEG that fits a square of `sideLength` pixels, as a messaging app does to a forwarded slip. */
 function compressSlip(image: Buffer, sideLength = 2000, quality = 80): Promise<Buffer> {
   return sharp(image).resize(sideLength, sideLength, { fit: 'inside' }).jpeg({ quality }).toBuffer();
 }
@@ -93,7 +88,7 @@ describe('fingerprint', () => {
     ["the payee's own QR, which every payer shares", PAYEE_PAYLOAD],
     ['a wrong checksum', BANK_PAYLOAD.replace(/9C30$/, 'FFFF')],
     ['a link', 'https://example.com/promotion'],
-  ])('uses the content hash for %s', async (_, payload) => {
+  ])('uses the content hash for %s', async (_description, payload) => {
     expect(await getSlipFingerprint(await compressSlip(await drawSlip(payload)))).toMatch(CONTENT_HASH_PATTERN);
   });
 
@@ -144,7 +139,7 @@ describe('submission', () => {
     expect(await readDuplicateIds(report)).toEqual([firstReport.id]);
   });
 
-  test("marks another unit's slip for the office and leaves no trace on the report", async () => {
+  test("marks another unit's slip for the office and adds no field to the report", async () => {
     const member = await createMember();
     const firstReport = await reportSlip(member, slip);
 

@@ -8,27 +8,22 @@ import {
   createResidentWithHome,
   office,
   PHOTO_JPEG,
-  readJson,
   type ResidentWithHome,
 } from '../support';
-import {
-  createDevice,
-  createSessionCallableInputs,
-  expectRefusal,
-  sendMediaRequest,
-} from './accounts-support/requests';
+import { expectRefusal } from './support/refusals';
+import { buildDevice, buildSessionCallableInputs, requestMedia } from './support/requests';
 
 const RUN_OPTIONS = { seed: 20270110, numRuns: 60, endOnFailure: true };
 const OVERSIZED_TEXT = 'x'.repeat(1_000_000);
 const REFUSAL_REASONS = Object.keys(ERROR_CODE_BY_REASON);
 
-const boundaryText = fc.constantFrom(
+const boundaryTextArbitrary = fc.constantFrom(
   ...['', ' ', '.', '..', 'a/b', '/', '__name__', '\u0000', '\ud800', 'ก'.repeat(200), '🙂'.repeat(100)],
   ...['0000-01-01T00:00:00Z', '9999-12-31T23:59:59-23:59', '2027-02-30T10:00:00+07:00'],
 );
-const malformedValue = fc.oneof(
-  boundaryText,
-  fc.array(boundaryText, { maxLength: 3 }),
+const malformedValueArbitrary = fc.oneof(
+  boundaryTextArbitrary,
+  fc.array(boundaryTextArbitrary, { maxLength: 3 }),
   fc.constantFrom(undefined, null, 0, -1, 0.001, 1e308, OVERSIZED_TEXT, Array(10_000).fill('a')),
   fc.jsonValue({ maxDepth: 2 }),
 );
@@ -47,12 +42,12 @@ beforeAll(async () => {
 
 /** Uses new ids on every call, so that an earlier run's success does not short-circuit the handler. */
 async function createValidInput(name: string) {
-  const input = createSessionCallableInputs(resident)[name];
+  const input = buildSessionCallableInputs(resident)[name];
   switch (name) {
     case 'requestSignInCode':
       return { email: createEmail(), locale: 'en' };
     case 'verifySignInCode':
-      return { email: createEmail(), signInCode: '123456', device: createDevice() };
+      return { email: createEmail(), signInCode: '123456', device: buildDevice() };
     case 'createBooking':
       return { ...input, facilityId };
     case 'submitPaymentReport': {
@@ -72,7 +67,7 @@ async function expectSuccessOrTypedRefusal(request: Promise<unknown>) {
 describe.each(Object.entries(CALLABLE_INPUT_SCHEMAS))('%s', (name, schema) => {
   test('never fails with an untyped error when one field is replaced', async () => {
     await fc.assert(
-      fc.asyncProperty(fc.constantFrom(...Object.keys(schema.shape)), malformedValue, async (field, value) => {
+      fc.asyncProperty(fc.constantFrom(...Object.keys(schema.shape)), malformedValueArbitrary, async (field, value) => {
         // A boolean would delete the account that the other tests use.
         fc.pre(name !== 'deleteAccount' || typeof value !== 'boolean');
         const input = { ...(await createValidInput(name)), [field]: value };
@@ -85,7 +80,7 @@ describe.each(Object.entries(CALLABLE_INPUT_SCHEMAS))('%s', (name, schema) => {
 
   test('refuses input of another shape', async () => {
     await fc.assert(
-      fc.asyncProperty(malformedValue, (data) =>
+      fc.asyncProperty(malformedValueArbitrary, (data) =>
         expectRefusal(callFunction(name, data, resident.idToken), 'invalid_input'),
       ),
       { ...RUN_OPTIONS, numRuns: 10 },
@@ -94,35 +89,35 @@ describe.each(Object.entries(CALLABLE_INPUT_SCHEMAS))('%s', (name, schema) => {
 });
 
 describe('media', () => {
-  const method = fc.constantFrom('PUT', 'GET', 'DELETE', 'POST', 'PATCH');
-  const urlText = fc
-    .oneof(boundaryText, fc.fullUnicodeString(), fc.constant('x'.repeat(3000)))
+  const methodArbitrary = fc.constantFrom('PUT', 'GET', 'DELETE', 'POST', 'PATCH');
+  const urlTextArbitrary = fc
+    .oneof(boundaryTextArbitrary, fc.fullUnicodeString(), fc.constant('x'.repeat(3000)))
     // A URL parser resolves dot segments before the request is sent.
     .filter((text) => text !== '..')
     .map((text) => encodeURIComponent(text.toWellFormed()));
 
-  function expectTypedAnswer(...[requestMethod, path, content]: [string, string, Uint8Array?]) {
-    return expectSuccessOrTypedRefusal(sendMediaRequest(requestMethod, path, resident.idToken, content).then(readJson));
+  function expectTypedResponse(method: string, path: string) {
+    return expectSuccessOrTypedRefusal(requestMedia(method, path, resident.idToken));
   }
 
   test('never fails with an untyped error on a malformed key', async () => {
     await fc.assert(
-      fc.asyncProperty(method, urlText, (requestMethod, key) =>
-        expectTypedAnswer(requestMethod, `${key}?kind=post&membershipId=${resident.membershipId}`),
+      fc.asyncProperty(methodArbitrary, urlTextArbitrary, (method, key) =>
+        expectTypedResponse(method, `${key}?kind=post&membershipId=${resident.membershipId}`),
       ),
       RUN_OPTIONS,
     );
   });
 
   test('refuses malformed scope parameters', async () => {
-    const kind = fc.oneof(fc.constantFrom(...RESIDENT_MEDIA_KINDS), urlText);
-    const parameterName = fc.constantFrom('membershipId', 'membershipId[]', 'membershipId[a]', 'unitId');
+    const kindArbitrary = fc.oneof(fc.constantFrom(...RESIDENT_MEDIA_KINDS), urlTextArbitrary);
+    const parameterNameArbitrary = fc.constantFrom('membershipId', 'membershipId[]', 'membershipId[a]', 'unitId');
 
     await fc.assert(
-      fc.asyncProperty(kind, parameterName, urlText, async (kindValue, name, value) => {
-        const path = `${createId()}?kind=${kindValue}&${name}=${value}`;
-        const { reason } = await (await sendMediaRequest('PUT', path, resident.idToken)).json();
-        expect(['invalid_input', 'not_a_member']).toContain(reason);
+      fc.asyncProperty(kindArbitrary, parameterNameArbitrary, urlTextArbitrary, async (kind, name, value) => {
+        const path = `${createId()}?kind=${kind}&${name}=${value}`;
+        const { details } = await requestMedia('PUT', path, resident.idToken).catch((error) => error);
+        expect(['invalid_input', 'not_a_member']).toContain(details?.reason);
       }),
       RUN_OPTIONS,
     );

@@ -7,9 +7,8 @@ import {
   office,
   PHOTO_BASE64,
   type ResidentWithHome,
-  updateDocument,
 } from '../support';
-import { createMessage, createPost } from './accounts-support/requests';
+import { createMessages, createPosts } from '../support/community';
 
 const photos = [PHOTO_BASE64];
 const UNIT_MEMBERS = ['resident', 'housemate'];
@@ -97,7 +96,7 @@ describe('hidden content', () => {
   test('the photo of a hidden post is readable by its author only', async () => {
     const key = await uploadPhoto(resident, 'post');
 
-    await updateDocument(await createPost(resident, [key]), { hidden: true });
+    await createPosts(resident, [{ photoKeys: [key], hidden: true }]);
 
     expect(await listReaders(key)).toEqual(['resident']);
   });
@@ -105,7 +104,7 @@ describe('hidden content', () => {
   test('the photo of a hidden room message is readable by its author only', async () => {
     const key = await uploadPhoto(resident, 'room_chat');
 
-    await updateDocument(await createMessage(resident, getRoomChatId(resident.projectId), [key]), { hidden: true });
+    await createMessages(getRoomChatId(resident.projectId), resident, [{ photoKeys: [key], hidden: true }]);
 
     expect(await listReaders(key)).toEqual(['resident']);
   });
@@ -113,7 +112,7 @@ describe('hidden content', () => {
   test("a photo stays readable when another user's hidden post names its key", async () => {
     const key = await uploadPhoto(resident, 'post');
 
-    await updateDocument(await createPost(readers.neighbour, [key]), { hidden: true });
+    await createPosts(readers.neighbour, [{ photoKeys: [key], hidden: true }]);
 
     expect(await listReaders(key)).toEqual(PROJECT_MEMBERS);
   });

@@ -11,9 +11,11 @@ import {
   reportPayment,
   setDocument,
   SLIP_PNG,
+  updateDocument,
 } from '../support';
-import { officeMedia } from './accounts-support/office-connection';
-import { expectRefusal, sendMediaRequest } from './accounts-support/requests';
+import { officeMedia } from './support/office-connection';
+import { expectRefusal } from './support/refusals';
+import { requestMedia } from './support/requests';
 
 const PDF = Buffer.from('%PDF-1.7');
 
@@ -25,7 +27,8 @@ async function createUploader() {
   const resident = await createResidentWithHome();
   return {
     ...resident,
-    upload: (options = {}) => resident.uploadMedia({ kind: 'post', membershipId: resident.membershipId, ...options }),
+    uploadFile: (options = {}) =>
+      resident.uploadMedia({ kind: 'post', membershipId: resident.membershipId, ...options }),
     setUploadCount: (count: number, expiresAt = new Date(Date.now() + DAY_MS)) =>
       setDocument(`uploadCounters/${resident.userId}`, { count, expiresAt }),
   };
@@ -33,9 +36,9 @@ async function createUploader() {
 
 describe('upload', () => {
   test('records the owner, scope, type and size', async () => {
-    const { upload, userId, projectId, unitId, membershipId } = await createUploader();
+    const { uploadFile, userId, projectId, unitId, membershipId } = await createUploader();
 
-    const key = await upload({ kind: 'slip', content: SLIP_PNG });
+    const key = await uploadFile({ kind: 'slip', content: SLIP_PNG });
 
     expect(await getDocument(`media/${key}`)).toMatchObject({
       ownerId: userId,
@@ -50,10 +53,10 @@ describe('upload', () => {
   });
 
   test('serves the bytes with the detected type', async () => {
-    const { upload, idToken } = await createUploader();
-    const key = await upload();
+    const { uploadFile, idToken } = await createUploader();
+    const key = await uploadFile();
 
-    const response = await sendMediaRequest('GET', key, idToken);
+    const response = await requestMedia('GET', key, idToken);
 
     expect(response.headers.get('Content-Type')).toBe('image/jpeg');
     expect(PHOTO_JPEG.equals(Buffer.from(await response.arrayBuffer()))).toBe(true);
@@ -64,28 +67,28 @@ describe('upload', () => {
     ['an empty file', Buffer.of()],
     ['a PDF', PDF],
   ])('refuses %s as a slip', async (_description, content) => {
-    const { upload } = await createUploader();
+    const { uploadFile } = await createUploader();
 
-    await expectRefusal(upload({ kind: 'slip', content }), 'media_type_invalid');
+    await expectRefusal(uploadFile({ kind: 'slip', content }), 'media_type_invalid');
   });
 
   test('accepts an image of exactly 2 MB and refuses one byte more', async () => {
-    const { upload } = await createUploader();
+    const { uploadFile } = await createUploader();
 
-    await expect(upload({ content: padFile(PHOTO_JPEG, MAX_IMAGE_BYTES) })).resolves.toEqual(expect.any(String));
-    await expectRefusal(upload({ content: padFile(PHOTO_JPEG, MAX_IMAGE_BYTES + 1) }), 'media_too_large');
+    await expect(uploadFile({ content: padFile(PHOTO_JPEG, MAX_IMAGE_BYTES) })).resolves.toEqual(expect.any(String));
+    await expectRefusal(uploadFile({ content: padFile(PHOTO_JPEG, MAX_IMAGE_BYTES + 1) }), 'media_too_large');
   });
 
   test("refuses a resident one of the office's kinds", async () => {
-    const { upload } = await createUploader();
+    const { uploadFile } = await createUploader();
 
-    await expectRefusal(upload({ kind: 'receipt', content: PDF }), 'invalid_input');
+    await expectRefusal(uploadFile({ kind: 'receipt', content: PDF }), 'invalid_input');
   });
 
   test("refuses another user's membership", async () => {
-    const [{ upload }, { membershipId }] = await Promise.all([createUploader(), createResidentWithHome()]);
+    const [{ uploadFile }, { membershipId }] = await Promise.all([createUploader(), createResidentWithHome()]);
 
-    await expectRefusal(upload({ membershipId }), 'not_a_member');
+    await expectRefusal(uploadFile({ membershipId }), 'not_a_member');
   });
 });
 
@@ -116,78 +119,108 @@ describe("the office's upload", () => {
 
 describe('quota', () => {
   test('accepts the hundredth upload of a day and refuses the next', async () => {
-    const { upload, setUploadCount } = await createUploader();
+    const { uploadFile, setUploadCount } = await createUploader();
     await setUploadCount(MAX_DAILY_UPLOAD_COUNT - 1);
 
-    await upload();
+    await uploadFile();
 
-    await expectRefusal(upload(), 'media_quota_exceeded');
+    await expectRefusal(uploadFile(), 'media_quota_exceeded');
   });
 
   test('does not count a repeated upload', async () => {
-    const { upload, setUploadCount } = await createUploader();
+    const { uploadFile, setUploadCount } = await createUploader();
     await setUploadCount(MAX_DAILY_UPLOAD_COUNT - 1);
-    const key = await upload();
+    const key = await uploadFile();
 
-    await expect(upload({ key })).resolves.toBe(key);
+    await expect(uploadFile({ key })).resolves.toBe(key);
   });
 
   test('starts again the next day', async () => {
-    const { upload, setUploadCount } = await createUploader();
+    const { uploadFile, setUploadCount } = await createUploader();
 
     await setUploadCount(MAX_DAILY_UPLOAD_COUNT, new Date(Date.now() - 1));
 
-    await expect(upload()).resolves.toEqual(expect.any(String));
+    await expect(uploadFile()).resolves.toEqual(expect.any(String));
+  });
+});
+
+describe('the reference check', () => {
+  async function readReferenceCheckTime(key: string): Promise<number | undefined> {
+    return (await getDocument(`media/${key}`))!.referenceCheckAt?.toMillis();
+  }
+
+  test("is due 30 days after a resident's upload", async () => {
+    const key = await (await createUploader()).uploadFile();
+
+    const { createdAt } = (await getDocument(`media/${key}`))!;
+
+    expect(await readReferenceCheckTime(key)).toBe(createdAt.toMillis() + 30 * DAY_MS);
+  });
+
+  test('is postponed by a repeated upload', async () => {
+    const { uploadFile } = await createUploader();
+    const key = await uploadFile();
+    await updateDocument(`media/${key}`, { referenceCheckAt: new Date(0) });
+
+    await uploadFile({ key });
+
+    expect(await readReferenceCheckTime(key)).toBeGreaterThan(Date.now() + 29 * DAY_MS);
+  });
+
+  test("is never due for the office's upload", async () => {
+    const key = await officeMedia.uploadFile(PDF, { kind: 'receipt', unitId: (await createEstate()).unitId });
+
+    expect(await readReferenceCheckTime(key)).toBeUndefined();
   });
 });
 
 describe('a used key', () => {
   test('keeps its content when its owner uploads another file', async () => {
-    const { upload, downloadMedia } = await createUploader();
-    const key = await upload();
+    const { uploadFile, downloadMedia } = await createUploader();
+    const key = await uploadFile();
 
-    await expectRefusal(upload({ key, content: SLIP_PNG }), 'id_conflict');
+    await expectRefusal(uploadFile({ key, content: SLIP_PNG }), 'id_conflict');
 
     expect(PHOTO_JPEG.equals(await downloadMedia(key))).toBe(true);
   });
 
   test('cannot change its kind', async () => {
-    const { upload } = await createUploader();
-    const key = await upload({ kind: 'office_chat' });
+    const { uploadFile } = await createUploader();
+    const key = await uploadFile({ kind: 'office_chat' });
 
-    await expectRefusal(upload({ key, kind: 'post' }), 'id_conflict');
+    await expectRefusal(uploadFile({ key, kind: 'post' }), 'id_conflict');
   });
 
   test('cannot be taken by another user', async () => {
     const [owner, otherUploader] = await Promise.all([createUploader(), createUploader()]);
-    const key = await owner.upload();
+    const key = await owner.uploadFile();
 
-    await expectRefusal(otherUploader.upload({ key }), 'id_conflict');
+    await expectRefusal(otherUploader.uploadFile({ key }), 'id_conflict');
   });
 
   test('cannot be taken by another user after its deletion', async () => {
     const [owner, otherUploader] = await Promise.all([createUploader(), createUploader()]);
-    const key = await owner.upload();
+    const key = await owner.uploadFile();
     await owner.deleteMedia(key);
 
-    await expectRefusal(otherUploader.upload({ key }), 'id_conflict');
+    await expectRefusal(otherUploader.uploadFile({ key }), 'id_conflict');
   });
 
   test('accepts the same file from its owner after its deletion', async () => {
-    const { upload, deleteMedia, downloadMedia } = await createUploader();
-    const key = await upload();
+    const { uploadFile, deleteMedia, downloadMedia } = await createUploader();
+    const key = await uploadFile();
     await deleteMedia(key);
 
-    await upload({ key });
+    await uploadFile({ key });
 
     expect(PHOTO_JPEG.equals(await downloadMedia(key))).toBe(true);
   });
 });
 
 describe('deletion', () => {
-  test('answers 404 for a deleted key', async () => {
-    const { upload, deleteMedia, downloadMedia } = await createUploader();
-    const key = await upload();
+  test('responds with 404 for a deleted key', async () => {
+    const { uploadFile, deleteMedia, downloadMedia } = await createUploader();
+    const key = await uploadFile();
 
     await deleteMedia(key);
 
@@ -195,20 +228,20 @@ describe('deletion', () => {
   });
 
   test('succeeds when repeated', async () => {
-    const { upload, deleteMedia, idToken } = await createUploader();
-    const key = await upload();
+    const { uploadFile, deleteMedia, idToken } = await createUploader();
+    const key = await uploadFile();
     await deleteMedia(key);
 
-    const response = await sendMediaRequest('DELETE', key, idToken);
+    const response = await requestMedia('DELETE', key, idToken);
 
     expect(await readJson(response)).toEqual({ key });
   });
 
   test("refuses a housemate's file", async () => {
-    const { upload, unitId } = await createUploader();
+    const { uploadFile, unitId } = await createUploader();
     const housemate = await createResidentWithHome({ unitId });
 
-    await expectRefusal(housemate.deleteMedia(await upload()), 'not_found');
+    await expectRefusal(housemate.deleteMedia(await uploadFile()), 'not_found');
   });
 
   test('refuses a slip that a report references', async () => {
@@ -220,7 +253,7 @@ describe('deletion', () => {
   });
 
   test("lets the office delete a resident's photo", async () => {
-    const key = await (await createUploader()).upload();
+    const key = await (await createUploader()).uploadFile();
 
     await officeMedia.deleteFile(key);
 

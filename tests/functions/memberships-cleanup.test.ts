@@ -1,19 +1,17 @@
-import './accounts-support/isolated-project';
+import './support/isolated-project';
 
 import { DAY_MS } from '@chaikha/domain';
 
-import { firestore } from '../../functions/src/core/database';
 import { cleanUpMembership } from '../../functions/src/memberships/deletion';
 import { createId } from '../support';
+import { firestore } from './support/documents';
 
 const CURRENT_TIME = new Date();
 const TOMORROW = new Date(CURRENT_TIME.getTime() + DAY_MS);
 const YESTERDAY = new Date(CURRENT_TIME.getTime() - DAY_MS);
 
-afterAll(() => firestore.terminate());
-
-/** Arranges the state just after a membership was deleted. */
-async function arrangeEndedMembership() {
+/** Creates the state just after a membership was deleted. */
+async function createEndedMembership() {
   const membership = { userId: createId(), unitId: createId(), projectId: createId() };
   const projectMember = firestore.doc(`projectMembers/${membership.userId}_${membership.projectId}`);
   await projectMember.set({ userId: membership.userId, projectId: membership.projectId });
@@ -21,7 +19,7 @@ async function arrangeEndedMembership() {
     projectMember,
     addDocument: (collectionId: string, fields = {}) =>
       firestore.collection(collectionId).add({ ...membership, ...fields }),
-    runTrigger: () => cleanUpMembership(membership, CURRENT_TIME),
+    runCleanup: () => cleanUpMembership(membership, CURRENT_TIME),
   };
 }
 
@@ -33,10 +31,10 @@ test.each([
   ["keeps a housemate's booking", { status: 'approved', userId: 'housemate' }, 'approved'],
   ["keeps a booking of the user's other home", { status: 'approved', unitId: 'other-unit' }, 'approved'],
 ])('%s', async (_description, fields, expectedStatus) => {
-  const { addDocument, runTrigger } = await arrangeEndedMembership();
+  const { addDocument, runCleanup } = await createEndedMembership();
   const booking = await addDocument('bookings', { start: TOMORROW, ...fields });
 
-  await runTrigger();
+  await runCleanup();
 
   expect((await booking.get()).get('status')).toBe(expectedStatus);
 });
@@ -47,44 +45,44 @@ test.each([
   ["keeps another project's notification", { projectId: 'other-project', unitId: 'other-unit' }, true],
   ["keeps a housemate's notification", { userId: 'housemate' }, true],
 ])('%s', async (_description, fields, shouldExist) => {
-  const { addDocument, runTrigger } = await arrangeEndedMembership();
+  const { addDocument, runCleanup } = await createEndedMembership();
   const notification = await addDocument('notifications', fields);
 
-  await runTrigger();
+  await runCleanup();
 
   expect((await notification.get()).exists).toBe(shouldExist);
 });
 
 test("deletes only the unit's notifications while the user has another unit in the project", async () => {
-  const { addDocument, runTrigger, projectMember } = await arrangeEndedMembership();
+  const { addDocument, runCleanup, projectMember } = await createEndedMembership();
   await addDocument('memberships', { unitId: 'other-unit' });
   const unitNotification = await addDocument('notifications');
   const announcementNotification = await addDocument('notifications', { unitId: null });
 
-  await runTrigger();
+  await runCleanup();
 
   const snapshots = await firestore.getAll(unitNotification, announcementNotification, projectMember);
   expect(snapshots.map(({ exists }) => exists)).toEqual([false, true, true]);
 });
 
 test('writes nothing on a second run', async () => {
-  const { addDocument, runTrigger } = await arrangeEndedMembership();
+  const { addDocument, runCleanup } = await createEndedMembership();
   const booking = await addDocument('bookings', { start: TOMORROW, status: 'approved' });
-  await runTrigger();
+  await runCleanup();
   const { updateTime } = await booking.get();
 
-  await runTrigger();
+  await runCleanup();
 
   expect((await booking.get()).updateTime).toEqual(updateTime);
 });
 
 test('changes nothing when the event arrives after a rejoin', async () => {
-  const { addDocument, runTrigger, projectMember } = await arrangeEndedMembership();
+  const { addDocument, runCleanup, projectMember } = await createEndedMembership();
   await addDocument('memberships');
   const booking = await addDocument('bookings', { start: TOMORROW, status: 'approved' });
   const notification = await addDocument('notifications');
 
-  await runTrigger();
+  await runCleanup();
 
   expect((await booking.get()).get('status')).toBe('approved');
   expect((await firestore.getAll(notification, projectMember)).map(({ exists }) => exists)).toEqual([true, true]);

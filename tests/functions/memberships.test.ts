@@ -9,7 +9,7 @@ import {
   waitForDeletion,
   waitForDocument,
 } from '../support';
-import { expectRefusal } from './accounts-support/requests';
+import { expectRefusal } from './support/refusals';
 
 describe('deleteMembership', () => {
   test('removes the membership and the project membership together', async () => {

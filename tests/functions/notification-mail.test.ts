@@ -1,22 +1,11 @@
 import { DAY_MS, HOUR_MS } from '@chaikha/domain';
 
-import {
-  captureChange,
-  createId,
-  createInvoice,
-  createMember,
-  createPackage,
-  decideReport,
-  listNotifications,
-  type Member,
-  readDocument,
-  removeDocument,
-  runTrigger,
-  sendMail,
-  submitReport,
-  writeDocument,
-} from './handler-harness';
 import { allowConsoleMessage } from '../support/console-guard';
+import { captureChange, readDocument, removeDocument, writeDocument } from './support/documents';
+import { runTrigger, sendMail } from './support/handlers';
+import { createMember, type Member } from './support/members';
+import { decideReport, submitReport } from './support/payment-reports';
+import { createAnnouncement, createInvoice, createPackage, listNotifications } from './support/records';
 
 const EMAIL_OFF = { isAlertEnabled: true, isEmailEnabled: false };
 const EMAIL_ON = { isAlertEnabled: true, isEmailEnabled: true };
@@ -26,7 +15,7 @@ async function getMailJob(refId: string) {
   const [notification] = await listNotifications(refId);
   const path = `mailJobs/${notification!.id}`;
   const event = await captureChange(path, async () => {});
-  return { path, notificationId: notification!.id, run: () => runTrigger('onMailJobCreated', event) };
+  return { path, notificationId: notification!.id, deliverEvent: () => runTrigger('onMailJobCreated', event) };
 }
 
 async function queueInvoiceMail(member: Member) {
@@ -35,11 +24,10 @@ async function queueInvoiceMail(member: Member) {
   return { invoice, ...(await getMailJob(invoice.id)) };
 }
 
-async function queueAnnouncementMail({ projectId }: Member) {
-  const id = createId();
-  const announcement = { projectId, type: 'news', title: 'Lift repairs', body: '', publishedAt: new Date() };
-  await runTrigger('onAnnouncementCreated', await writeDocument(`announcements/${id}`, announcement));
-  return getMailJob(id);
+async function queueAnnouncementMail(member: Member) {
+  const announcement = await createAnnouncement(member);
+  await runTrigger('onAnnouncementCreated', announcement.change);
+  return getMailJob(announcement.id);
 }
 
 test.each([
@@ -49,7 +37,7 @@ test.each([
   const member = await createMember(undefined, { locale });
   const job = await queueInvoiceMail(member);
 
-  await job.run();
+  await job.deliverEvent();
 
   expect(sendMail.mock.calls).toEqual([[{ to: member.email, subject, text: expect.stringContaining(settingsPath) }]]);
 });
@@ -58,7 +46,7 @@ test('line breaks in a title do not reach the subject', async () => {
   const { id, change } = await createPackage(await createMember(), { carrier: 'Kerry\r\nBcc: a@example.com' });
   await runTrigger('onPackageCreated', change);
 
-  await (await getMailJob(id)).run();
+  await (await getMailJob(id)).deliverEvent();
 
   expect(sendMail.mock.calls[0][0].subject).toBe('A package has arrived: Kerry Bcc: a@example.com (Baan Suan A-1203)');
 });
@@ -81,7 +69,7 @@ describe('preferences', () => {
   test('an announcement is e-mailed when turned on', async () => {
     const member = await createMember(undefined, { notificationPreferences: { announcement: EMAIL_ON } });
 
-    await (await queueAnnouncementMail(member)).run();
+    await (await queueAnnouncementMail(member)).deliverEvent();
 
     expect(sendMail.mock.calls).toMatchObject([[{ subject: 'New announcement: Lift repairs (Baan Suan)' }]]);
   });
@@ -90,19 +78,19 @@ describe('preferences', () => {
 describe('delivery', () => {
   test('repeating the record event and the job event sends one e-mail', async () => {
     const job = await queueInvoiceMail(await createMember());
-    await job.run();
+    await job.deliverEvent();
 
     await runTrigger('onInvoiceCreated', job.invoice.change);
-    await job.run();
+    await job.deliverEvent();
 
     expect(sendMail).toHaveBeenCalledTimes(1);
   });
 
   test('a run during the send fails, to be retried, and sends nothing', async () => {
     const job = await queueInvoiceMail(await createMember());
-    sendMail.mockImplementationOnce(() => expect(job.run()).rejects.toThrow('holds the lease'));
+    sendMail.mockImplementationOnce(() => expect(job.deliverEvent()).rejects.toThrow('holds the lease'));
 
-    await job.run();
+    await job.deliverEvent();
 
     expect(sendMail).toHaveBeenCalledTimes(1);
   });
@@ -111,30 +99,30 @@ describe('delivery', () => {
     const job = await queueInvoiceMail(await createMember());
     await writeDocument(job.path, { leaseExpiresAt: new Date(Date.now() - HOUR_MS) });
 
-    await job.run();
+    await job.deliverEvent();
 
     expect(sendMail).toHaveBeenCalledTimes(1);
   });
 
-  test('a job that failed while SMTP was down is sent by its retry', async () => {
+  test('a job that failed while SMTP was unavailable is sent by its retry', async () => {
     const job = await queueInvoiceMail(await createMember());
     sendMail.mockRejectedValueOnce(CONNECTION_ERROR);
-    await expect(job.run()).rejects.toBe(CONNECTION_ERROR);
+    await expect(job.deliverEvent()).rejects.toBe(CONNECTION_ERROR);
 
-    await job.run();
+    await job.deliverEvent();
 
     expect(sendMail).toHaveBeenCalledTimes(2);
     expect(await readDocument(job.path)).toBeUndefined();
   });
 
-  test('the settlement and its inbox document survive while SMTP is down', async () => {
+  test('the settlement and its inbox document are stored while SMTP is unavailable', async () => {
     sendMail.mockRejectedValue(CONNECTION_ERROR);
     const member = await createMember();
     const invoice = await createInvoice(member);
     const report = await submitReport(member, { invoiceIds: [invoice.id] });
 
     await decideReport(report, { status: 'approved' });
-    await expect((await getMailJob(report.id)).run()).rejects.toBe(CONNECTION_ERROR);
+    await expect((await getMailJob(report.id)).deliverEvent()).rejects.toBe(CONNECTION_ERROR);
 
     expect(await readDocument(invoice.path)).toMatchObject({ status: 'paid' });
     expect(await listNotifications(report.id)).toHaveLength(1);
@@ -145,7 +133,7 @@ describe('delivery', () => {
     const job = await queueInvoiceMail(await createMember());
     sendMail.mockRejectedValue(Object.assign(new Error('No such user'), { code: 'EENVELOPE', responseCode: 550 }));
 
-    await job.run();
+    await job.deliverEvent();
 
     expect(await readDocument(job.path)).toBeUndefined();
   });
@@ -155,19 +143,19 @@ describe('delivery', () => {
   test.each<[string, (member: Member, job: MailJob) => Promise<unknown>]>([
     ['the user is deleted', (member) => removeDocument(`users/${member.userId}`)],
     ['the user has left the home', (member) => removeDocument(`memberships/${member.membershipId}`)],
-    ['the notification is deleted', (_, job) => removeDocument(`notifications/${job.notificationId}`)],
-    ['it is a day old', (_, job) => writeDocument(job.path, { createdAt: new Date(Date.now() - DAY_MS) })],
+    ['the notification is deleted', (_member, job) => removeDocument(`notifications/${job.notificationId}`)],
+    ['it is a day old', (_member, job) => writeDocument(job.path, { createdAt: new Date(Date.now() - DAY_MS) })],
     [
       'the user has turned e-mail off',
       (member) => writeDocument(`users/${member.userId}`, { notificationPreferences: { invoice: EMAIL_OFF } }),
     ],
-  ])('a job is dropped when %s', async (_, changeState) => {
+  ])('a job is dropped when %s', async (_description, changeState) => {
     allowConsoleMessage(/Dropped mailJobs/);
     const member = await createMember();
     const job = await queueInvoiceMail(member);
     await changeState(member, job);
 
-    await job.run();
+    await job.deliverEvent();
 
     expect(sendMail).not.toHaveBeenCalled();
     expect(await readDocument(job.path)).toBeUndefined();

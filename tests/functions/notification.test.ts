@@ -1,35 +1,18 @@
 import { notificationSchema } from '@chaikha/domain';
 
-import {
-  addMembership,
-  createHome,
-  createId,
-  createInvoice,
-  createMember,
-  createNeighbour,
-  createPackage,
-  firestore,
-  type Home,
-  listNotifications,
-  removeDocument,
-  runTrigger,
-  writeDocument,
-} from './handler-harness';
 import { allowConsoleMessage } from '../support/console-guard';
-
-async function publishAnnouncement({ projectId }: Home, fields = {}) {
-  const id = createId();
-  const path = `announcements/${id}`;
-  const announcement = { projectId, type: 'news', title: 'Lift repairs', body: '', publishedAt: new Date(), ...fields };
-  return { id, path, change: await writeDocument(path, announcement) };
-}
+import { createId } from '../support/ids';
+import { firestore, removeDocument, writeDocument } from './support/documents';
+import { runTrigger } from './support/handlers';
+import { addMembership, createHome, createMember, createNeighbour } from './support/members';
+import { createAnnouncement, createInvoice, createPackage, listNotifications } from './support/records';
 
 describe.each([
   { trigger: 'onInvoiceCreated', createRecord: createInvoice, eventType: 'invoice_issued', title: '2027-01' },
   { trigger: 'onPackageCreated', createRecord: createPackage, eventType: 'package_arrived', title: 'Kerry Express' },
   {
     trigger: 'onAnnouncementCreated',
-    createRecord: publishAnnouncement,
+    createRecord: createAnnouncement,
     eventType: 'announcement_published',
     title: 'Lift repairs',
   },
@@ -59,7 +42,7 @@ describe.each([
   test.each([
     ['an imported record', { isImported: true }],
     ['a malformed record', { unitId: 7, projectId: 7 }],
-  ])('skips %s', async (_, fields) => {
+  ])('skips %s', async (_description, fields) => {
     allowConsoleMessage(/is malformed/);
     const record = await createRecord(await createMember(), fields);
 
@@ -99,8 +82,8 @@ test('a package collected before its event arrives notifies nobody', async () =>
   expect(await listNotifications(id)).toEqual([]);
 });
 
-test('a long title is cut between Thai syllables', async () => {
-  const announcement = await publishAnnouncement(await createMember(), { title: 'ที่'.repeat(200) });
+test('a long title is truncated between Thai syllables', async () => {
+  const announcement = await createAnnouncement(await createMember(), { title: 'ที่'.repeat(200) });
 
   await runTrigger('onAnnouncementCreated', announcement.change);
 
@@ -110,7 +93,7 @@ test('a long title is cut between Thai syllables', async () => {
 test('a user with two units in the project gets one announcement', async () => {
   const member = await createMember();
   await addMembership(member.userId, await createHome(member.projectId));
-  const announcement = await publishAnnouncement(member);
+  const announcement = await createAnnouncement(member);
 
   await runTrigger('onAnnouncementCreated', announcement.change);
 
@@ -125,7 +108,7 @@ test('an announcement delivered twice notifies each of 5,000 members once', asyn
     batch.set(firestore.doc(`projectMembers/${userId}_${home.projectId}`), { userId, projectId: home.projectId });
   }
   await batch.commit();
-  const announcement = await publishAnnouncement(home);
+  const announcement = await createAnnouncement(home);
 
   await runTrigger('onAnnouncementCreated', announcement.change);
   await runTrigger('onAnnouncementCreated', announcement.change);

@@ -13,6 +13,8 @@ import {
   type ResidentWithHome,
   setDocument,
 } from '../support';
+import { expectRefusal } from './support/refusals';
+import { buildRepairInput } from './support/requests';
 
 let resident: ResidentWithHome;
 let projectId: string;
@@ -22,10 +24,6 @@ beforeAll(async () => {
   ({ projectId, unitId } = await createEstate({ isRepairEnabled: true }));
   resident = await createResidentWithHome({ unitId });
 });
-
-function createRefusalMatcher(reason: string) {
-  return { details: { reason } };
-}
 
 describe('packages', () => {
   test('the resident can download the photo of a logged package', async () => {
@@ -38,9 +36,7 @@ describe('packages', () => {
     const id = createId();
     const photos = [Buffer.from('plain text').toString('base64')];
 
-    await expect(office.logPackage({ id, unitId, photos })).rejects.toMatchObject(
-      createRefusalMatcher('media_type_invalid'),
-    );
+    await expectRefusal(office.logPackage({ id, unitId, photos }), 'media_type_invalid');
     expect(await getDocument(`packages/${id}`)).toBeNull();
   });
 
@@ -56,9 +52,7 @@ describe('packages', () => {
     const { pickupToken } = await office.logPackage({ unitId });
     await office.collectPackage({ pickupToken });
 
-    await expect(office.collectPackage({ pickupToken })).rejects.toMatchObject(
-      createRefusalMatcher('pickup_token_invalid'),
-    );
+    await expectRefusal(office.collectPackage({ pickupToken }), 'pickup_token_invalid');
   });
 });
 
@@ -66,9 +60,7 @@ test('a vehicle exits only once', async () => {
   const { id: visitId } = await office.logVehicleEntry({ unitId });
   await office.logVehicleExit({ visitId });
 
-  await expect(office.logVehicleExit({ visitId })).rejects.toMatchObject(
-    createRefusalMatcher('vehicle_already_exited'),
-  );
+  await expectRefusal(office.logVehicleExit({ visitId }), 'vehicle_already_exited');
 });
 
 describe('bookings', () => {
@@ -84,15 +76,13 @@ describe('bookings', () => {
     const { bookingId } = await createHourBooking('pending');
     await office.rejectBooking({ bookingId });
 
-    await expect(office.approveBooking({ bookingId })).rejects.toMatchObject(createRefusalMatcher('already_decided'));
+    await expectRefusal(office.approveBooking({ bookingId }), 'already_decided');
   });
 
   test('staff cannot book over another booking', async () => {
     const { facilityId } = await createHourBooking('approved');
 
-    await expect(office.createBooking({ facilityId, unitId, start: start + 30 * MINUTE_MS })).rejects.toMatchObject(
-      createRefusalMatcher('booking_overlap'),
-    );
+    await expectRefusal(office.createBooking({ facilityId, unitId, start: start + 30 * MINUTE_MS }), 'booking_overlap');
   });
 
   test('staff can book from the moment another booking ends', async () => {
@@ -105,19 +95,8 @@ describe('bookings', () => {
 });
 
 describe('repairs', () => {
-  function createRepairRequest() {
-    return resident.createRepairRequest({
-      repairId: createId(),
-      unitId,
-      category: 'plumbing',
-      location: 'home',
-      description: 'The tap drips.',
-      photoKeys: [],
-    });
-  }
-
   test('a status change appends its timeline entry', async () => {
-    const { repairId } = await createRepairRequest();
+    const { repairId } = await resident.createRepairRequest(buildRepairInput(unitId));
 
     await office.setRepairStatus({ repairId, status: 'declined', declineReason: 'Private appliance' });
 
@@ -128,20 +107,16 @@ describe('repairs', () => {
   });
 
   test('a finished repair cannot be reopened', async () => {
-    const { repairId } = await createRepairRequest();
+    const { repairId } = await resident.createRepairRequest(buildRepairInput(unitId));
     await office.setRepairStatus({ repairId, status: 'done' });
 
-    await expect(office.setRepairStatus({ repairId, status: 'in_progress' })).rejects.toMatchObject(
-      createRefusalMatcher('transition_invalid'),
-    );
+    await expectRefusal(office.setRepairStatus({ repairId, status: 'in_progress' }), 'transition_invalid');
   });
 });
 
 describe('community', () => {
   test('a message needs text or a photo', async () => {
-    await expect(office.sendOfficeMessage({ membershipId: resident.membershipId, text: ' ' })).rejects.toMatchObject(
-      createRefusalMatcher('invalid_input'),
-    );
+    await expectRefusal(office.sendOfficeMessage({ membershipId: resident.membershipId, text: ' ' }), 'invalid_input');
   });
 
   test('hiding a message marks its reports reviewed', async () => {
@@ -160,5 +135,5 @@ describe('community', () => {
 test('the server refuses an action whose body is not JSON', async () => {
   const response = await fetch(`${OFFICE_URL}/api/createProject`, { method: 'POST', body: '{}' });
 
-  await expect(readJson(response)).rejects.toMatchObject(createRefusalMatcher('invalid_input'));
+  await expectRefusal(readJson(response), 'invalid_input');
 });

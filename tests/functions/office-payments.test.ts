@@ -1,4 +1,5 @@
 import { createEstate, createResidentWithHome, getDocument, listDocuments, office, reportPayment } from '../support';
+import { expectRaceOutcome, expectRefusal } from './support/refusals';
 
 async function createSubmittedReport() {
   const resident = await createResidentWithHome();
@@ -30,25 +31,22 @@ describe('payment decisions', () => {
     const { reportId } = await createSubmittedReport();
     await office.approvePaymentReport({ reportId });
 
-    await expect(office.rejectPaymentReport({ reportId })).rejects.toMatchObject({
-      details: { reason: 'already_decided' },
-    });
+    await expectRefusal(office.rejectPaymentReport({ reportId }), 'already_decided');
   });
 
   test('a rejected report cannot be approved', async () => {
     const { reportId } = await createSubmittedReport();
     await office.rejectPaymentReport({ reportId });
 
-    await expect(office.approvePaymentReport({ reportId })).rejects.toMatchObject({
-      details: { reason: 'already_decided' },
-    });
+    await expectRefusal(office.approvePaymentReport({ reportId }), 'already_decided');
   });
 
   test('two simultaneous approvals leave one receipt and one PDF', async () => {
     const { resident, reportId } = await createSubmittedReport();
 
-    await Promise.allSettled([office.approvePaymentReport({ reportId }), office.approvePaymentReport({ reportId })]);
+    const requests = [office.approvePaymentReport({ reportId }), office.approvePaymentReport({ reportId })];
 
+    await expectRaceOutcome(requests, 1, 'already_decided');
     expect(await listDocuments('receipts', { unitId: resident.unitId })).toHaveLength(1);
     expect(await listDocuments('media', { unitId: resident.unitId, kind: 'receipt' })).toHaveLength(1);
   });
@@ -95,17 +93,13 @@ describe('invoices', () => {
   test('cash above the remainder is refused', async () => {
     const { id: invoiceId } = await office.issueInvoice({ unitId, total: 1500 });
 
-    await expect(office.recordCashPayment({ invoiceId, amount: 1500.01 })).rejects.toMatchObject({
-      details: { reason: 'amount_invalid' },
-    });
+    await expectRefusal(office.recordCashPayment({ invoiceId, amount: 1500.01 }), 'amount_invalid');
   });
 
   test('a paid invoice cannot be edited', async () => {
     const { id: invoiceId } = await office.issueInvoice({ unitId, total: 1500, paidAmount: 1500, status: 'paid' });
 
-    await expect(office.editInvoice({ invoiceId, total: 2000 })).rejects.toMatchObject({
-      details: { reason: 'invoice_already_paid' },
-    });
+    await expectRefusal(office.editInvoice({ invoiceId, total: 2000 }), 'invoice_already_paid');
   });
 
   test('editing a pending invoice keeps its report', async () => {

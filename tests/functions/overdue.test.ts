@@ -1,17 +1,11 @@
-import './accounts-support/isolated-project';
+import './support/isolated-project';
 
 import { updateInvoiceStatuses } from '../../functions/src/bills/invoice-statuses';
-import {
-  createInvoice,
-  createHome,
-  createMember,
-  decideReport,
-  findDocuments,
-  readDocument,
-  submitReport,
-  writeDocument,
-} from './handler-harness';
 import { allowConsoleMessage } from '../support/console-guard';
+import { findDocuments, readDocument, writeDocument } from './support/documents';
+import { createHome, createMember } from './support/members';
+import { decideReport, submitReport } from './support/payment-reports';
+import { createInvoice } from './support/records';
 
 // The job covers the whole project, so it also logs the malformed invoices of other tests in this file.
 beforeEach(() => allowConsoleMessage(/is malformed/));
@@ -30,7 +24,7 @@ test.each([
   expect(await readDocument(invoice.path)).toMatchObject({ status });
 });
 
-test('leaves a paid invoice alone', async () => {
+test('leaves a paid invoice unchanged', async () => {
   const invoice = await createInvoice(await createHome(), { dueDate: DUE_DATE, status: 'paid' });
 
   await updateInvoiceStatuses(new Date(NEXT_MIDNIGHT));

@@ -10,17 +10,12 @@ import { LOOPBACK_HOST } from '../../dev/environment';
 import { getBundleOptions } from '../../functions/bundle-options';
 import functionsPackage from '../../functions/package.json';
 import { createEmail, createId, ports, waitForSignInCode } from '../support';
+import { ISOLATED_ENVIRONMENT } from './support/isolated-project';
 
 const FUNCTIONS_DIRECTORY = path.join(__dirname, '../../functions');
 const DEPENDENCY_NAMES = Object.keys(functionsPackage.dependencies);
-const LAZY_DEPENDENCY_NAMES = ['nodemailer', 'sharp', 'jsqr'];
+const LAZY_DEPENDENCY_NAMES = ['nodemailer', 'sharp', 'jsqr', 'promptparse'];
 
-const PLATFORM_ENVIRONMENT = {
-  GCLOUD_PROJECT: `demo-${createId()}`,
-  FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,
-  FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.auth}`,
-  METADATA_SERVER_DETECTION: 'none',
-};
 const CONFIGURATION = {
   CHAIKHA_SMTP_URL: `smtp://${LOOPBACK_HOST}:${ports.smtp}`,
   CHAIKHA_HASH_KEY: 'k'.repeat(32),
@@ -48,7 +43,7 @@ function installRelease(dependencyNames: string[]): string {
 }
 
 function runNode(directory: string, nodeArguments: string[], environment = {}) {
-  const env = { ...PLATFORM_ENVIRONMENT, ...environment };
+  const env = { ...ISOLATED_ENVIRONMENT, ...environment };
   return promisify(execFile)(process.execPath, nodeArguments, { cwd: directory, env });
 }
 
@@ -66,7 +61,7 @@ beforeAll(() => {
 
 afterAll(() => rmSync(temporaryDirectory, { recursive: true }));
 
-test('loads without the mail and image libraries', async () => {
+test('loads without the mail and slip libraries', async () => {
   const directory = installRelease(DEPENDENCY_NAMES.filter((name) => !LAZY_DEPENDENCY_NAMES.includes(name)));
 
   const { stdout } = await runNode(directory, ['--print', "typeof require('./index.js').media"]);
@@ -131,6 +126,18 @@ describe('the manifest that firebase deploy reads, with no configuration set', (
     const retrySettings = Object.values(manifest.endpoints).flatMap(({ eventTrigger }) => eventTrigger?.retry ?? []);
 
     expect(new Set(retrySettings)).toEqual(new Set([true]));
+  });
+
+  test('schedules the daily jobs in Bangkok time', () => {
+    const schedules = Object.entries(manifest.endpoints).flatMap(([name, { scheduleTrigger }]) =>
+      scheduleTrigger ? `${name}: ${scheduleTrigger.schedule} ${scheduleTrigger.timeZone}` : [],
+    );
+
+    expect(schedules.sort()).toEqual([
+      'deleteUnreferencedUploadsDaily: every day 03:00 Asia/Bangkok',
+      'sendDailyReminders: every day 09:00 Asia/Bangkok',
+      'updateInvoiceStatusesDaily: every day 00:05 Asia/Bangkok',
+    ]);
   });
 
   test('exports the declared callables and no development one', () => {

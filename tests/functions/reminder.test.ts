@@ -1,9 +1,10 @@
-import './accounts-support/isolated-project';
+import './support/isolated-project';
 
 import { DAY_MS, HOUR_MS } from '@chaikha/domain';
 
 import { sendReminders } from '../../functions/src/notifications/reminders';
-import { createInvoice, createMember, createPackage, listNotifications } from './handler-harness';
+import { createMember } from './support/members';
+import { createInvoice, createPackage, listNotifications } from './support/records';
 
 const CURRENT_TIME = new Date('2027-01-12T09:00:00+07:00');
 

@@ -1,32 +1,17 @@
 import { DAY_MS, repairRequestSchema } from '@chaikha/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { createId } from '../support/ids';
 import { PHOTO_JPEG } from '../support/images';
-import {
-  addMembership,
-  captureChange,
-  createId,
-  createMember,
-  expectRefusal,
-  findDocuments,
-  listNotifications,
-  type Member,
-  readDocument,
-  removeDocument,
-  runTrigger,
-  writeDocument,
-} from './handler-harness';
+import { captureChange, findDocuments, readDocument, removeDocument, writeDocument } from './support/documents';
+import { runTrigger } from './support/handlers';
+import { addMembership, createMember, type Member } from './support/members';
+import { listNotifications } from './support/records';
+import { expectRefusal } from './support/refusals';
+import { buildRepairInput } from './support/requests';
 
 async function requestRepair(member: Member, input = {}) {
-  const { repairId } = await member.call('createRepairRequest', {
-    repairId: createId(),
-    unitId: member.unitId,
-    category: 'plumbing',
-    location: 'home',
-    description: 'The tap leaks',
-    photoKeys: [],
-    ...input,
-  });
+  const { repairId } = await member.callFunction('createRepairRequest', buildRepairInput(member.unitId, input));
   const path = `repairRequests/${repairId}`;
   const setStatus = (status: string) =>
     writeDocument(path, { status, timeline: FieldValue.arrayUnion({ status, changedAt: new Date() }) });
@@ -91,12 +76,40 @@ describe('createRepairRequest', () => {
   );
 });
 
+describe('the daily quota', () => {
+  async function createMemberWithRequestCount(count: number, expiresAt = new Date(Date.now() + DAY_MS)) {
+    const member = await createMember();
+    await writeDocument(`repairCounters/${member.userId}`, { count, expiresAt });
+    return member;
+  }
+
+  test('accepts the twentieth request of a day and refuses the next', async () => {
+    const member = await createMemberWithRequestCount(19);
+
+    await requestRepair(member);
+
+    await expectRefusal(requestRepair(member), 'repair_quota_exceeded');
+  });
+
+  test('does not count a retry', async () => {
+    const { member, repairId } = await requestRepair(await createMemberWithRequestCount(19));
+
+    await expect(requestRepair(member, { repairId })).resolves.toMatchObject({ repairId });
+  });
+
+  test('starts again the next day', async () => {
+    const member = await createMemberWithRequestCount(20, new Date(Date.now() - 1));
+
+    await expect(requestRepair(member)).resolves.toHaveProperty('repairId');
+  });
+});
+
 describe('cancelling and rating', () => {
   test('a repeated cancellation adds one timeline entry', async () => {
     const { member, repairId, path } = await requestRepair(await createMember());
 
-    await member.call('cancelRepairRequest', { repairId });
-    await member.call('cancelRepairRequest', { repairId });
+    await member.callFunction('cancelRepairRequest', { repairId });
+    await member.callFunction('cancelRepairRequest', { repairId });
 
     expect(await readDocument(path)).toMatchObject({
       status: 'cancelled',
@@ -108,7 +121,7 @@ describe('cancelling and rating', () => {
     const { member, repairId, path, setStatus } = await requestRepair(await createMember());
     await setStatus('done');
 
-    await member.call('rateRepairRequest', { repairId, rating: 4 });
+    await member.callFunction('rateRepairRequest', { repairId, rating: 4 });
 
     expect(await readDocument(path)).toMatchObject({ rating: 4 });
   });
@@ -121,24 +134,24 @@ describe('cancelling and rating', () => {
       const { member, repairId, setStatus } = await requestRepair(await createMember());
       await setStatus('scheduled');
 
-      await expectRefusal(member.call(name, { repairId, rating: 4 }), statusReason);
+      await expectRefusal(member.callFunction(name, { repairId, rating: 4 }), statusReason);
     });
 
     test('refuses a housemate', async () => {
       const { member, repairId } = await requestRepair(await createMember());
 
-      await expectRefusal((await createMember(member)).call(name, { repairId, rating: 4 }), 'not_owner');
+      await expectRefusal((await createMember(member)).callFunction(name, { repairId, rating: 4 }), 'not_owner');
     });
 
     test('refuses a requester who has left', async () => {
       const { member, repairId } = await requestRepair(await createMember());
       await removeDocument(`memberships/${member.membershipId}`);
 
-      await expectRefusal(member.call(name, { repairId, rating: 4 }), 'not_a_member');
+      await expectRefusal(member.callFunction(name, { repairId, rating: 4 }), 'not_a_member');
     });
 
     test('refuses a missing request', async () => {
-      await expectRefusal((await createMember()).call(name, { repairId: 'missing', rating: 4 }), 'not_found');
+      await expectRefusal((await createMember()).callFunction(name, { repairId: 'missing', rating: 4 }), 'not_found');
     });
   });
 });
@@ -161,7 +174,7 @@ describe('onRepairRequestWritten', () => {
 
   test("the resident's own cancellation notifies nobody", async () => {
     const { member, repairId, path } = await requestRepair(await createMember());
-    const cancellation = await captureChange(path, () => member.call('cancelRepairRequest', { repairId }));
+    const cancellation = await captureChange(path, () => member.callFunction('cancelRepairRequest', { repairId }));
 
     await runTrigger('onRepairRequestWritten', cancellation);
 

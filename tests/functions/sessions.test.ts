@@ -1,12 +1,11 @@
-import './accounts-support/isolated-project';
-
-import { createFunctions } from '../../functions/src/create-functions';
-import { callFunction, createResidentWithHome, readJson, type ResidentWithHome, signInResident } from '../support';
-import { createSessionCallableInputs, expectRefusal, sendMediaRequest } from './accounts-support/requests';
+import { callFunction, createResidentWithHome, type ResidentWithHome, signInResident } from '../support';
+import { functions } from './support/handlers';
+import { expectRefusal } from './support/refusals';
+import { buildSessionCallableInputs, requestMedia } from './support/requests';
 
 const PUBLIC_CALLABLE_NAMES = ['requestSignInCode', 'verifySignInCode'];
 
-const endpoints = Object.entries(createFunctions({})).map(([name, { __endpoint }]) => ({ name, ...__endpoint }));
+const endpoints = Object.entries(functions).map(([name, { __endpoint }]) => ({ name, ...__endpoint }));
 const sessionCallableNames = endpoints
   .filter(({ name, callableTrigger }) => callableTrigger && !PUBLIC_CALLABLE_NAMES.includes(name))
   .map(({ name }) => name);
@@ -25,13 +24,13 @@ beforeAll(async () => {
 
 describe.each(sessionCallableNames)('%s', (name) => {
   test("refuses a signed-out device's unexpired token", async () => {
-    const input = createSessionCallableInputs(signedOutResident)[name];
+    const input = buildSessionCallableInputs(signedOutResident)[name];
 
     await expectRefusal(callFunction(name, input, signedOutResident.idToken), 'session_ended');
   });
 
   test('refuses a request without a token', async () => {
-    await expectRefusal(callFunction(name, createSessionCallableInputs(signedOutResident)[name]), 'session_ended');
+    await expectRefusal(callFunction(name, buildSessionCallableInputs(signedOutResident)[name]), 'session_ended');
   });
 });
 
@@ -41,14 +40,14 @@ test('media is the only HTTPS function that is not a callable', () => {
 
 describe.each(['PUT', 'GET', 'DELETE'])('media %s', (method) => {
   test("refuses a signed-out device's unexpired token", async () => {
-    const response = await sendMediaRequest(method, mediaPath, signedOutResident.idToken);
+    const request = requestMedia(method, mediaPath, signedOutResident.idToken);
 
-    await expect(readJson(response)).rejects.toMatchObject({ status: 401, details: { reason: 'session_ended' } });
+    await expect(request).rejects.toMatchObject({ status: 401, details: { reason: 'session_ended' } });
   });
 
   test('refuses a malformed token', async () => {
-    const response = await sendMediaRequest(method, mediaPath, 'malformed');
+    const request = requestMedia(method, mediaPath, 'malformed');
 
-    await expect(readJson(response)).rejects.toMatchObject({ status: 401, details: { reason: 'session_ended' } });
+    await expect(request).rejects.toMatchObject({ status: 401, details: { reason: 'session_ended' } });
   });
 });

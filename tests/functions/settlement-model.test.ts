@@ -1,19 +1,12 @@
 import { convertToBaht, convertToSatang } from '@chaikha/domain';
 import fc from 'fast-check';
 
-import {
-  addMembership,
-  createInvoice,
-  createMember,
-  decideReport,
-  expectRefusal,
-  findDocuments,
-  type Member,
-  removeDocument,
-  runTrigger,
-  submitReport,
-  writeDocument,
-} from './handler-harness';
+import { findDocuments, removeDocument, writeDocument } from './support/documents';
+import { runTrigger } from './support/handlers';
+import { addMembership, createMember, type Member } from './support/members';
+import { decideReport, submitReport } from './support/payment-reports';
+import { createInvoice } from './support/records';
+import { expectRefusal } from './support/refusals';
 
 const INVOICE_TOTALS_SATANG = [150_000, 80_010, 30];
 
@@ -31,7 +24,7 @@ interface ModelReport {
   satang: number;
 }
 
-/** What the unit's books must say, kept without the code under test. `invoices` is ordered by due date. */
+/** The expected state of the unit, computed without the code under test. `invoices` is ordered by due date. */
 interface Model {
   member: Member;
   isMember: boolean;
@@ -77,11 +70,11 @@ function takeReport(reports: ModelReport[], index: number): ModelReport | undefi
 }
 
 const ACTIONS = {
-  async report(model: Model, { invoiceIndexes, satang }: Step): Promise<void> {
+  async reportPayment(model: Model, { invoiceIndexes, satang }: Step): Promise<void> {
     const invoices = model.invoices.filter((_, index) => invoiceIndexes.includes(index));
     await reportTransfer(model, invoices, satang);
   },
-  async approve(model: Model, { index }: Step): Promise<void> {
+  async approveReport(model: Model, { index }: Step): Promise<void> {
     const report = takeReport(model.submittedReports, index);
     if (!report) return;
     model.decisionEvents.push(await decideReport(report, { status: 'approved', receiptId: report.id }));
@@ -93,13 +86,13 @@ const ACTIONS = {
       availableSatang -= appliedSatang;
     }
   },
-  async reject(model: Model, { index }: Step): Promise<void> {
+  async rejectReport(model: Model, { index }: Step): Promise<void> {
     const report = takeReport(model.submittedReports, index);
     if (!report) return;
     model.decisionEvents.push(await decideReport(report, { status: 'rejected' }));
     model.rejectedReports.push(report);
   },
-  async resubmit(model: Model, { index }: Step): Promise<void> {
+  async resubmitReport(model: Model, { index }: Step): Promise<void> {
     const report = takeReport(model.rejectedReports, index);
     if (report) await reportTransfer(model, report.invoices, report.satang, report.id);
   },
@@ -111,7 +104,7 @@ const ACTIONS = {
     const statusFields = getRemainingSatang(invoice) === 0 ? { status: 'paid' } : {};
     await writeDocument(invoice.path, { paidAmount: convertToBaht(invoice.paidSatang), ...statusFields });
   },
-  async leaveOrRejoin(model: Model): Promise<void> {
+  async toggleMembership(model: Model): Promise<void> {
     if (model.isMember) await removeDocument(`memberships/${model.member.membershipId}`);
     else await addMembership(model.member.userId, model.member);
     model.isMember = !model.isMember;
@@ -139,12 +132,12 @@ function sumSatang(amounts: number[]): number {
   return amounts.reduce((sum, amount) => sum + convertToSatang(amount), 0);
 }
 
-async function expectConsistentBooks(model: Model): Promise<void> {
+async function expectStoredStateToMatchModel(model: Model): Promise<void> {
   const invoices = await findDocuments('invoices', 'unitId', model.member.unitId);
   const reports = await findDocuments('paymentReports', 'unitId', model.member.unitId);
 
   const approvedReports = reports.filter((report) => report.status === 'approved');
-  const allocatedAmounts = approvedReports.flatMap((report) => report.allocations.map(({ amount }: any) => amount));
+  const allocatedAmounts = approvedReports.flatMap((report) => report.allocations.map(({ amount }) => amount));
   const excessSatang = sumSatang(approvedReports.map((report) => report.amount)) - sumSatang(allocatedAmounts);
   expect(sumSatang(invoices.map((invoice) => invoice.paidAmount)) + excessSatang).toBe(model.receivedSatang);
 
@@ -160,11 +153,17 @@ async function expectConsistentBooks(model: Model): Promise<void> {
   }
 }
 
-test('any sequence of reports, decisions, cash and moves conserves money and strands no invoice', async () => {
+test('any sequence of reports, decisions, cash and membership changes keeps invoices and reports consistent', async () => {
   const stepArbitrary = fc.record({
     // Reports are weighted, because most other actions need one.
     action: fc.constantFrom(
-      ...(['report', 'report', 'approve', 'reject', ...Object.keys(ACTIONS)] as Step['action'][]),
+      ...([
+        'reportPayment',
+        'reportPayment',
+        'approveReport',
+        'rejectReport',
+        ...Object.keys(ACTIONS),
+      ] as Step['action'][]),
     ),
     index: fc.nat(20),
     invoiceIndexes: fc.subarray([0, 1, 2], { minLength: 1 }),
@@ -176,7 +175,7 @@ test('any sequence of reports, decisions, cash and moves conserves money and str
       const model = await createModel();
       for (const step of steps) {
         await ACTIONS[step.action](model, step);
-        await expectConsistentBooks(model);
+        await expectStoredStateToMatchModel(model);
       }
     }),
     { seed: 8, numRuns: 12, endOnFailure: true },

@@ -1,18 +1,11 @@
 import { calculateExcessSatang, type PaymentReport } from '@chaikha/domain';
 
-import {
-  createInvoice,
-  createMember,
-  decideReport,
-  findDocuments,
-  listNotifications,
-  readDocument,
-  removeDocument,
-  runTrigger,
-  submitReport,
-  writeDocument,
-} from './handler-harness';
 import { allowConsoleMessage } from '../support/console-guard';
+import { findDocuments, readDocument, removeDocument, writeDocument } from './support/documents';
+import { runTrigger } from './support/handlers';
+import { createMember } from './support/members';
+import { decideReport, submitReport } from './support/payment-reports';
+import { createInvoice, listNotifications } from './support/records';
 
 const APPROVAL = { status: 'approved', receiptId: 'receipt' };
 const REJECTION = { status: 'rejected', rejectReason: 'The slip is not readable.' };

@@ -11,11 +11,12 @@ import {
   waitForMail,
   waitForSignInCode,
 } from '../support';
-import { createDevice, expectRefusal } from './accounts-support/requests';
+import { expectRefusal } from './support/refusals';
+import { buildDevice } from './support/requests';
 
 async function requestCode(email = createEmail(), locale = 'en') {
   await callFunction('requestSignInCode', { email, locale });
-  return { email, signInCode: await waitForSignInCode(email), device: createDevice() };
+  return { email, signInCode: await waitForSignInCode(email), device: buildDevice() };
 }
 
 async function verifyCode(input: object) {
@@ -30,7 +31,7 @@ function requestCodeFrom(email: string, forwardedFor: string) {
   return postJson(`${FUNCTIONS_URL}/requestSignInCode`, { data }, { 'X-Forwarded-For': forwardedFor });
 }
 
-function withWrongCode(input: { signInCode: string }) {
+function replaceWithWrongCode(input: { signInCode: string }) {
   return { ...input, signInCode: input.signInCode === '000000' ? '000001' : '000000' };
 }
 
@@ -62,7 +63,7 @@ test('signs in to the same account whatever the case and padding of the address'
   await callFunction('requestSignInCode', { email, locale: 'en' });
   const signInCode = await waitForSignInCode(resident.email);
 
-  const { userId } = await verifyCode({ email, signInCode, device: createDevice() });
+  const { userId } = await verifyCode({ email, signInCode, device: buildDevice() });
 
   expect(userId).toBe(resident.userId);
 });
@@ -84,7 +85,7 @@ test.each([
   expect((await waitForMail(email)).subject).toBe(`${signInCode} ${subject}`);
 });
 
-test('answers alike for an address with and without an account', async () => {
+test('responds identically for an address with and without an account', async () => {
   const { email } = await signInResident();
 
   const knownResponse = await requestCodeFrom(email, '192.0.2.1');
@@ -94,22 +95,24 @@ test('answers alike for an address with and without an account', async () => {
 });
 
 test('refuses an address that was sent no code', async () => {
-  const input = { email: createEmail(), signInCode: '123456', device: createDevice() };
+  const input = { email: createEmail(), signInCode: '123456', device: buildDevice() };
 
   await expectRefusal(verifyCode(input), 'sign_in_code_expired');
 });
 
 test('accepts the right code after four wrong ones', async () => {
   const input = await requestCode();
-  for (let index = 0; index < 4; index++) await expectRefusal(verifyCode(withWrongCode(input)), 'sign_in_code_invalid');
+  for (let index = 0; index < 4; index++)
+    await expectRefusal(verifyCode(replaceWithWrongCode(input)), 'sign_in_code_invalid');
 
   await expect(verifyCode(input)).resolves.toHaveProperty('sessionId');
 });
 
 test('refuses the right code after five wrong ones', async () => {
   const input = await requestCode();
-  for (let index = 0; index < 4; index++) await expectRefusal(verifyCode(withWrongCode(input)), 'sign_in_code_invalid');
-  await expectRefusal(verifyCode(withWrongCode(input)), 'sign_in_attempts_exhausted');
+  for (let index = 0; index < 4; index++)
+    await expectRefusal(verifyCode(replaceWithWrongCode(input)), 'sign_in_code_invalid');
+  await expectRefusal(verifyCode(replaceWithWrongCode(input)), 'sign_in_attempts_exhausted');
 
   await expectRefusal(verifyCode(input), 'sign_in_attempts_exhausted');
 });
@@ -128,7 +131,7 @@ test('refuses a used code on another installation', async () => {
   const input = await requestCode();
   await verifyCode(input);
 
-  await expectRefusal(verifyCode({ ...input, device: createDevice() }), 'sign_in_code_expired');
+  await expectRefusal(verifyCode({ ...input, device: buildDevice() }), 'sign_in_code_expired');
 });
 
 test('refuses a used code after its device was signed out', async () => {
@@ -142,7 +145,7 @@ test('refuses a used code after its device was signed out', async () => {
 test.each([
   ['a forged first X-Forwarded-For entry', '198.51.100.1, 192.0.2.1', '198.51.100.2, 192.0.2.1'],
   ['another address of the same IPv6 /64', '2001:db8::1', '2001:db8:0:0:a:b:c:d'],
-])('does not lift the resend interval for %s', async (_description, firstHeader, secondHeader) => {
+])('does not reset the resend interval for %s', async (_description, firstHeader, secondHeader) => {
   const email = createEmail();
   await requestCodeFrom(email, firstHeader);
 
@@ -152,7 +155,7 @@ test.each([
 test.each([
   ['192.0.2.1', '192.0.2.2'],
   ['2001:db8:0:1::1', '2001:db8:0:2::1'],
-])('keeps the resend intervals of %s and %s apart', async (firstAddress, secondAddress) => {
+])('gives %s and %s separate resend intervals', async (firstAddress, secondAddress) => {
   const email = createEmail();
   await requestCodeFrom(email, firstAddress);
 

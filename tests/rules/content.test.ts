@@ -2,27 +2,25 @@ import { MAX_PHOTO_COUNT, MAX_TEXT_LENGTH } from '@chaikha/domain';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 
 import { createId } from '../support/ids';
-import {
-  buildComment,
-  buildMessage,
-  buildPost,
-  ROOM_MESSAGES_PATH,
-  seedInCollection,
-  seedPost,
-} from './support/content';
+import { getAllowedActors, NOBODY, OWNER_ONLY, PROJECT_MEMBERS } from './support/access';
+import { buildComment, buildMessage, buildPost, ROOM_MESSAGES_PATH, seedPost } from './support/content';
 import {
   type Actor,
   actors,
   createResident,
-  getAllowedActors,
-  NOBODY,
   OTHER_PROJECT_ID,
-  OWNER_ONLY,
   PROJECT_ID,
-  PROJECT_MEMBERS,
+  seedInCollection,
   setUpEstate,
 } from './support/estate';
-import { deleteAs, type Filter, getAs, listAs, setAs, updateAs } from './support/requests';
+import {
+  deleteDocumentAs,
+  type Filter,
+  getDocumentAs,
+  listDocumentsAs,
+  setDocumentAs,
+  updateDocumentAs,
+} from './support/requests';
 
 setUpEstate();
 
@@ -33,36 +31,36 @@ beforeAll(async () => {
 });
 
 const projectFilters: Filter[] = [['projectId', '==', PROJECT_ID]];
-const messages = { collectionPath: ROOM_MESSAGES_PATH, build: buildMessage, scopeFilters: [] };
-const posts = { collectionPath: 'posts', build: buildPost, scopeFilters: projectFilters };
+const messages = { collectionPath: ROOM_MESSAGES_PATH, buildFields: buildMessage, scopeFilters: [] };
+const posts = { collectionPath: 'posts', buildFields: buildPost, scopeFilters: projectFilters };
 const comments = {
   collectionPath: 'comments',
-  build: (author: Actor, overrides = {}) => buildComment(author, visiblePostId, overrides),
+  buildFields: (author: Actor, overrides = {}) => buildComment(author, visiblePostId, overrides),
   scopeFilters: projectFilters,
 };
 
-function createContent({ collectionPath, build }, author: Actor, overrides = {}) {
-  return setAs(author, `${collectionPath}/${createId()}`, build(author, overrides));
+function createContent({ collectionPath, buildFields }, author: Actor, overrides = {}) {
+  return setDocumentAs(author, `${collectionPath}/${createId()}`, buildFields(author, overrides));
 }
 
-async function seedContent({ collectionPath, build }, overrides = {}) {
-  return `${collectionPath}/${await seedInCollection(collectionPath, build(actors.owner, overrides))}`;
+async function seedContent({ collectionPath, buildFields }, overrides = {}) {
+  return (await seedInCollection(collectionPath, buildFields(actors.owner, overrides))).path;
 }
 
-describe.each([messages, posts, comments])('$collectionPath', (kind) => {
+describe.each([messages, posts, comments])('$collectionPath', (contentType) => {
   const listContent = (actor: Actor, ...filters: Filter[]) =>
-    listAs(actor, kind.collectionPath, [...kind.scopeFilters, ...filters]);
+    listDocumentsAs(actor, contentType.collectionPath, [...contentType.scopeFilters, ...filters]);
 
   test('project members get visible content', async () => {
-    const path = await seedContent(kind);
+    const path = await seedContent(contentType);
 
-    expect(await getAllowedActors((actor) => getAs(actor, path))).toEqual(PROJECT_MEMBERS);
+    expect(await getAllowedActors((actor) => getDocumentAs(actor, path))).toEqual(PROJECT_MEMBERS);
   });
 
   test('only the author gets hidden content', async () => {
-    const path = await seedContent(kind, { hidden: true });
+    const path = await seedContent(contentType, { hidden: true });
 
-    expect(await getAllowedActors((actor) => getAs(actor, path))).toEqual(OWNER_ONLY);
+    expect(await getAllowedActors((actor) => getDocumentAs(actor, path))).toEqual(OWNER_ONLY);
   });
 
   test('project members list visible content', async () => {
@@ -83,16 +81,16 @@ describe.each([messages, posts, comments])('$collectionPath', (kind) => {
   });
 
   test('project members create content as themselves', async () => {
-    expect(await getAllowedActors((actor) => createContent(kind, actor))).toEqual(PROJECT_MEMBERS);
+    expect(await getAllowedActors((actor) => createContent(contentType, actor))).toEqual(PROJECT_MEMBERS);
   });
 
   test.each([
     ['edits the text', { text: 'Edited' }],
     ['unhides it', { hidden: false }],
   ])('nobody %s', async (_description, changes) => {
-    const path = await seedContent(kind, { hidden: true });
+    const path = await seedContent(contentType, { hidden: true });
 
-    expect(await getAllowedActors((actor) => updateAs(actor, path, changes))).toEqual(NOBODY);
+    expect(await getAllowedActors((actor) => updateDocumentAs(actor, path, changes))).toEqual(NOBODY);
   });
 
   test.each([
@@ -100,7 +98,7 @@ describe.each([messages, posts, comments])('$collectionPath', (kind) => {
     ['emoji up to the maximum UTF-16 length', '😀'.repeat(MAX_TEXT_LENGTH / 2)],
     ['text that starts with a blank line', '\n\nHello'],
   ])('accepts %s', async (_description, text) => {
-    await assertSucceeds(createContent(kind, actors.owner, { text }));
+    await assertSucceeds(createContent(contentType, actors.owner, { text }));
   });
 
   test.each([
@@ -114,26 +112,26 @@ describe.each([messages, posts, comments])('$collectionPath', (kind) => {
     ['a missing field', { hidden: undefined }],
     ['an unknown field', { isPinned: true }],
   ])('refuses %s', async (_description, overrides) => {
-    await assertFails(createContent(kind, actors.owner, overrides));
+    await assertFails(createContent(contentType, actors.owner, overrides));
   });
 
   test('refuses a forged author', async () => {
-    await assertFails(createContent(kind, actors.owner, { authorId: actors.housemate.userId }));
+    await assertFails(createContent(contentType, actors.owner, { authorId: actors.housemate.userId }));
   });
 
   test('refuses an author who has no name yet', async () => {
-    await assertFails(createContent(kind, await createResident({ displayName: '' })));
+    await assertFails(createContent(contentType, await createResident({ displayName: '' })));
   });
 });
 
-describe.each([messages, posts])('photos in $collectionPath', (kind) => {
-  const createPhotoKeys = (count: number) => Array.from({ length: count }, createId);
+describe.each([messages, posts])('photos in $collectionPath', (contentType) => {
+  const createPhotoKeys = (photoCount: number) => Array.from({ length: photoCount }, createId);
 
   test.each([
     ['the maximum number of photos', { photoKeys: createPhotoKeys(MAX_PHOTO_COUNT) }],
     ['a photo without text', { photoKeys: createPhotoKeys(1), text: '' }],
   ])('accepts %s', async (_description, overrides) => {
-    await assertSucceeds(createContent(kind, actors.owner, overrides));
+    await assertSucceeds(createContent(contentType, actors.owner, overrides));
   });
 
   test.each([
@@ -144,40 +142,40 @@ describe.each([messages, posts])('photos in $collectionPath', (kind) => {
     ['a key of 201 characters', { photoKeys: ['x'.repeat(201)] }],
     ['a last key that is not a string', { photoKeys: [...createPhotoKeys(MAX_PHOTO_COUNT - 1), { key: 'x' }] }],
   ])('refuses %s', async (_description, overrides) => {
-    await assertFails(createContent(kind, actors.owner, overrides));
+    await assertFails(createContent(contentType, actors.owner, overrides));
   });
 });
 
-describe.each([posts, comments])('deleting $collectionPath', (kind) => {
+describe.each([posts, comments])('deleting $collectionPath', (contentType) => {
   test('only the author deletes', async () => {
-    const path = await seedContent(kind);
+    const path = await seedContent(contentType);
 
-    expect(await getAllowedActors((actor) => deleteAs(actor, path))).toEqual(OWNER_ONLY);
+    expect(await getAllowedActors((actor) => deleteDocumentAs(actor, path))).toEqual(OWNER_ONLY);
   });
 
   test('a repeated deletion succeeds', async () => {
-    const path = await seedContent(kind);
-    await deleteAs(actors.owner, path);
+    const path = await seedContent(contentType);
+    await deleteDocumentAs(actors.owner, path);
 
-    await assertSucceeds(deleteAs(actors.owner, path));
+    await assertSucceeds(deleteDocumentAs(actors.owner, path));
   });
 
   test('a deleted document reads as missing', async () => {
-    const path = await seedContent(kind);
-    await deleteAs(actors.owner, path);
+    const path = await seedContent(contentType);
+    await deleteDocumentAs(actors.owner, path);
 
-    expect((await getAs(actors.otherUnit, path)).exists()).toBe(false);
+    expect((await getDocumentAs(actors.otherUnit, path)).exists()).toBe(false);
   });
 
   test('a revoked session cannot read that a document is missing', async () => {
-    await assertFails(getAs(actors.revokedSession, `${kind.collectionPath}/${createId()}`));
+    await assertFails(getDocumentAs(actors.revokedSession, `${contentType.collectionPath}/${createId()}`));
   });
 });
 
 test('nobody deletes a message', async () => {
   const path = await seedContent(messages);
 
-  expect(await getAllowedActors((actor) => deleteAs(actor, path))).toEqual(NOBODY);
+  expect(await getAllowedActors((actor) => deleteDocumentAs(actor, path))).toEqual(NOBODY);
 });
 
 test('a message cannot be sent as the office', async () => {

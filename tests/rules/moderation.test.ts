@@ -9,19 +9,10 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { serverTimestamp } from 'firebase/firestore';
 
 import { createId } from '../support/ids';
-import { buildMessage, seedInCollection, seedPost } from './support/content';
-import {
-  type Actor,
-  actors,
-  getAllowedActors,
-  NOBODY,
-  OTHER_PROJECT_ID,
-  OWNER_ONLY,
-  PROJECT_ID,
-  PROJECT_MEMBERS,
-  setUpEstate,
-} from './support/estate';
-import { deleteAs, getAs, listAs, setAs, updateAs } from './support/requests';
+import { getAllowedActors, NOBODY, OWNER_ONLY, PROJECT_MEMBERS } from './support/access';
+import { buildMessage, seedPost } from './support/content';
+import { type Actor, actors, OTHER_PROJECT_ID, PROJECT_ID, seedInCollection, setUpEstate } from './support/estate';
+import { deleteDocumentAs, getDocumentAs, listDocumentsAs, setDocumentAs, updateDocumentAs } from './support/requests';
 
 setUpEstate();
 
@@ -42,7 +33,7 @@ describe('content reports', () => {
 
   function createReport(reporter: Actor, targetType, targetId: string, overrides = {}) {
     const report = { ...buildReport(reporter, targetType, targetId), ...overrides };
-    return setAs(reporter, getReportPath(reporter, targetType, targetId), report);
+    return setDocumentAs(reporter, getReportPath(reporter, targetType, targetId), report);
   }
 
   async function createOwnerReport() {
@@ -52,18 +43,20 @@ describe('content reports', () => {
   }
 
   describe.each([
-    ['post', (projectId) => seedPost({ projectId })],
+    ['post', (projectId) => seedInCollection('posts', { projectId })],
     ['comment', (projectId) => seedInCollection('comments', { projectId })],
     ['message', (projectId) => seedInCollection(`chats/${getRoomChatId(projectId)}/messages`, { hidden: false })],
   ])('of a %s', (targetType, seedTarget) => {
     test('project members create one', async () => {
-      const targetId = await seedTarget(PROJECT_ID);
+      const { id: targetId } = await seedTarget(PROJECT_ID);
 
       expect(await getAllowedActors((actor) => createReport(actor, targetType, targetId))).toEqual(PROJECT_MEMBERS);
     });
 
     test('a target in another project is refused', async () => {
-      await assertFails(createReport(actors.owner, targetType, await seedTarget(OTHER_PROJECT_ID)));
+      const { id: targetId } = await seedTarget(OTHER_PROJECT_ID);
+
+      await assertFails(createReport(actors.owner, targetType, targetId));
     });
 
     test('a missing target is refused', async () => {
@@ -73,7 +66,7 @@ describe('content reports', () => {
 
   test('an office chat message cannot be reported', async () => {
     const messagesPath = `chats/${getOfficeChatId(actors.owner.membershipId)}/messages`;
-    const messageId = await seedInCollection(messagesPath, buildMessage(actors.owner));
+    const { id: messageId } = await seedInCollection(messagesPath, buildMessage(actors.owner));
 
     await assertFails(createReport(actors.owner, 'message', messageId));
   });
@@ -88,7 +81,7 @@ describe('content reports', () => {
   test('a report under a freely chosen id is refused', async () => {
     const report = buildReport(actors.owner, 'post', await seedPost());
 
-    await assertFails(setAs(actors.owner, getReportPath(actors.owner, 'post', createId()), report));
+    await assertFails(setDocumentAs(actors.owner, getReportPath(actors.owner, 'post', createId()), report));
   });
 
   test('an unknown target type is refused', async () => {
@@ -110,9 +103,15 @@ describe('content reports', () => {
   });
 
   test.each([
-    ['gets their report', getAs],
-    ['lists their reports', (actor) => listAs(actor, 'contentReports', [['reporterId', '==', actors.owner.userId]])],
-    ['reads that their report is missing', (actor) => getAs(actor, getReportPath(actors.owner, 'post', 'unreported'))],
+    ['gets their report', getDocumentAs],
+    [
+      'lists their reports',
+      (actor) => listDocumentsAs(actor, 'contentReports', [['reporterId', '==', actors.owner.userId]]),
+    ],
+    [
+      'reads that their report is missing',
+      (actor) => getDocumentAs(actor, getReportPath(actors.owner, 'post', 'unreported')),
+    ],
   ])('only the reporter %s', async (_operation, sendRequest) => {
     const path = await createOwnerReport();
 
@@ -120,8 +119,8 @@ describe('content reports', () => {
   });
 
   test.each([
-    ['updates', (actor, path) => updateAs(actor, path, { reviewedAt: serverTimestamp() })],
-    ['deletes', deleteAs],
+    ['updates', (actor, path) => updateDocumentAs(actor, path, { reviewedAt: serverTimestamp() })],
+    ['deletes', deleteDocumentAs],
   ])('nobody %s a report', async (_operation, sendRequest) => {
     const path = await createOwnerReport();
 
@@ -134,7 +133,7 @@ describe('blocks', () => {
 
   function writeOwnerBlock(writer: Actor, blockedId: string, overrides = {}) {
     const block = { blockerId: actors.owner.userId, blockedId, blockedName: 'Neighbour', ...overrides };
-    return setAs(writer, getOwnerBlockPath(blockedId), block);
+    return setDocumentAs(writer, getOwnerBlockPath(blockedId), block);
   }
 
   test('only the blocker creates their block', async () => {
@@ -144,10 +143,10 @@ describe('blocks', () => {
   });
 
   test.each([
-    ['gets', (actor, blockedId) => getAs(actor, getOwnerBlockPath(blockedId))],
-    ['lists', (actor) => listAs(actor, 'blocks', [['blockerId', '==', actors.owner.userId]])],
+    ['gets', (actor, blockedId) => getDocumentAs(actor, getOwnerBlockPath(blockedId))],
+    ['lists', (actor) => listDocumentsAs(actor, 'blocks', [['blockerId', '==', actors.owner.userId]])],
     ['repeats', writeOwnerBlock],
-    ['deletes', (actor, blockedId) => deleteAs(actor, getOwnerBlockPath(blockedId))],
+    ['deletes', (actor, blockedId) => deleteDocumentAs(actor, getOwnerBlockPath(blockedId))],
   ])('only the blocker %s their block', async (_operation, sendRequest) => {
     const blockedId = actors.otherUnit.userId;
     await writeOwnerBlock(actors.owner, blockedId);
@@ -156,15 +155,15 @@ describe('blocks', () => {
   });
 
   test('nobody lists who has blocked them', async () => {
-    expect(await getAllowedActors((actor) => listAs(actor, 'blocks', [['blockedId', '==', actor.userId]]))).toEqual(
-      NOBODY,
-    );
+    expect(
+      await getAllowedActors((actor) => listDocumentsAs(actor, 'blocks', [['blockedId', '==', actor.userId]])),
+    ).toEqual(NOBODY);
   });
 
   test('only the blocker reads that a block is missing', async () => {
     const path = getOwnerBlockPath(actors.housemate.userId);
 
-    expect(await getAllowedActors((actor) => getAs(actor, path))).toEqual(OWNER_ONLY);
+    expect(await getAllowedActors((actor) => getDocumentAs(actor, path))).toEqual(OWNER_ONLY);
   });
 
   test('a user cannot block themselves', async () => {

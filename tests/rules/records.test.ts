@@ -1,20 +1,22 @@
 import { createId } from '../support/ids';
-import { seedInCollection } from './support/content';
+import { getAllowedActors, NOBODY, OWNER_ONLY, PROJECT_MEMBERS, SIGNED_IN_USERS, UNIT_MEMBERS } from './support/access';
 import {
   actors,
-  getAllowedActors,
   HISTORY_START_AT,
-  NOBODY,
-  OWNER_ONLY,
   PROJECT_ID,
-  PROJECT_MEMBERS,
   seedDocument,
+  seedInCollection,
   setUpEstate,
-  SIGNED_IN_USERS,
   UNIT_ID,
-  UNIT_MEMBERS,
 } from './support/estate';
-import { deleteAs, type Filter, getAs, listAs, setAs, updateAs } from './support/requests';
+import {
+  deleteDocumentAs,
+  type Filter,
+  getDocumentAs,
+  listDocumentsAs,
+  setDocumentAs,
+  updateDocumentAs,
+} from './support/requests';
 
 setUpEstate();
 
@@ -40,40 +42,42 @@ describe.each([
 ])('%s, read by %j', (collectionId, readers, getScopeFields) => {
   // The record names the owner, so that a denied write shows that even the record's own user cannot write it.
   const buildRecord = () => ({ ...getUserFields(), ...getScopeFields() });
-  const seedRecord = async () => `${collectionId}/${await seedInCollection(collectionId, buildRecord())}`;
+  const seedRecord = async () => (await seedInCollection(collectionId, buildRecord())).path;
 
   test('only its readers get a record', async () => {
     const path = await seedRecord();
 
-    expect(await getAllowedActors((actor) => getAs(actor, path))).toEqual(readers);
+    expect(await getAllowedActors((actor) => getDocumentAs(actor, path))).toEqual(readers);
   });
 
   test('only its readers list the records in their scope', async () => {
     const filters = Object.entries(getScopeFields()).map(([field, value]): Filter => [field, '==', value]);
 
-    expect(await getAllowedActors((actor) => listAs(actor, collectionId, filters))).toEqual(readers);
+    expect(await getAllowedActors((actor) => listDocumentsAs(actor, collectionId, filters))).toEqual(readers);
   });
 
   test('nobody lists the whole collection', async () => {
-    expect(await getAllowedActors((actor) => listAs(actor, collectionId))).toEqual(NOBODY);
+    expect(await getAllowedActors((actor) => listDocumentsAs(actor, collectionId))).toEqual(NOBODY);
   });
 
   test('nobody creates a record', async () => {
     const path = `${collectionId}/${createId()}`;
 
-    expect(await getAllowedActors((actor) => setAs(actor, path, buildRecord()))).toEqual(NOBODY);
+    expect(await getAllowedActors((actor) => setDocumentAs(actor, path, buildRecord()))).toEqual(NOBODY);
   });
 
   test('nobody changes a status or a role', async () => {
     const path = await seedRecord();
 
-    expect(await getAllowedActors((actor) => updateAs(actor, path, { status: 'paid', role: 'owner' }))).toEqual(NOBODY);
+    expect(await getAllowedActors((actor) => updateDocumentAs(actor, path, { status: 'paid', role: 'owner' }))).toEqual(
+      NOBODY,
+    );
   });
 
   test('nobody deletes a record', async () => {
     const path = await seedRecord();
 
-    expect(await getAllowedActors((actor) => deleteAs(actor, path))).toEqual(NOBODY);
+    expect(await getAllowedActors((actor) => deleteDocumentAs(actor, path))).toEqual(NOBODY);
   });
 });
 
@@ -86,14 +90,14 @@ describe.each([
   beforeAll(() => seedDocument(path, { name: 'River Park' }));
 
   test('only its readers get the document', async () => {
-    expect(await getAllowedActors((actor) => getAs(actor, path))).toEqual(readers);
+    expect(await getAllowedActors((actor) => getDocumentAs(actor, path))).toEqual(readers);
   });
 
   test.each([
-    ['lists', (actor) => listAs(actor, collectionId)],
-    ['creates', (actor) => setAs(actor, `${collectionId}/${createId()}`, { name: 'New' })],
-    ['updates', (actor) => updateAs(actor, path, { name: 'Renamed' })],
-    ['deletes', (actor) => deleteAs(actor, path)],
+    ['lists', (actor) => listDocumentsAs(actor, collectionId)],
+    ['creates', (actor) => setDocumentAs(actor, `${collectionId}/${createId()}`, { name: 'New' })],
+    ['updates', (actor) => updateDocumentAs(actor, path, { name: 'Renamed' })],
+    ['deletes', (actor) => deleteDocumentAs(actor, path)],
   ])('nobody %s', async (_operation, sendRequest) => {
     expect(await getAllowedActors(sendRequest)).toEqual(NOBODY);
   });
@@ -102,5 +106,5 @@ describe.each([
 test('a day without a facilityAvailability document can be read by signed-in users', async () => {
   const path = 'facilityAvailability/pool_2026-03-01';
 
-  expect(await getAllowedActors((actor) => getAs(actor, path))).toEqual(SIGNED_IN_USERS);
+  expect(await getAllowedActors((actor) => getDocumentAs(actor, path))).toEqual(SIGNED_IN_USERS);
 });

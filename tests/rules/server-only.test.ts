@@ -1,7 +1,7 @@
 import { createId } from '../support/ids';
-import { seedInCollection } from './support/content';
-import { actors, getAllowedActors, NOBODY, PROJECT_ID, setUpEstate, UNIT_ID } from './support/estate';
-import { deleteAs, getAs, listAs, setAs, updateAs } from './support/requests';
+import { getAllowedActors, NOBODY } from './support/access';
+import { actors, PROJECT_ID, seedInCollection, setUpEstate, UNIT_ID } from './support/estate';
+import { deleteDocumentAs, getDocumentAs, listDocumentsAs, setDocumentAs, updateDocumentAs } from './support/requests';
 
 setUpEstate();
 
@@ -17,6 +17,7 @@ describe.each([
   'mediaBlobs/photo/chunks',
   'mediaTombstones',
   'uploadCounters',
+  'repairCounters',
   'accountDeletions',
   'slipChecks',
   'mailJobs',
@@ -26,13 +27,13 @@ describe.each([
   const buildRecord = () => ({ userId: actors.owner.userId, unitId: UNIT_ID, projectId: PROJECT_ID });
 
   test.each([
-    ['gets', getAs],
-    ['lists', (actor) => listAs(actor, collectionPath, [['userId', '==', actor.userId]])],
-    ['creates', (actor) => setAs(actor, `${collectionPath}/${createId()}`, buildRecord())],
-    ['updates', (actor, path) => updateAs(actor, path, { count: 0 })],
-    ['deletes', deleteAs],
+    ['gets', getDocumentAs],
+    ['lists', (actor) => listDocumentsAs(actor, collectionPath, [['userId', '==', actor.userId]])],
+    ['creates', (actor) => setDocumentAs(actor, `${collectionPath}/${createId()}`, buildRecord())],
+    ['updates', (actor, path) => updateDocumentAs(actor, path, { count: 0 })],
+    ['deletes', deleteDocumentAs],
   ])('nobody %s', async (_operation, sendRequest) => {
-    const path = `${collectionPath}/${await seedInCollection(collectionPath, buildRecord())}`;
+    const { path } = await seedInCollection(collectionPath, buildRecord());
 
     expect(await getAllowedActors((actor) => sendRequest(actor, path))).toEqual(NOBODY);
   });

@@ -2,40 +2,38 @@ import { getProjectMemberId } from '@chaikha/domain';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 
 import { createId } from '../support/ids';
-import { seedInCollection } from './support/content';
+import { getAllowedActors, NOBODY, OWNER_ONLY } from './support/access';
 import {
   actors,
   connectWithClaims,
   createResident,
-  getAllowedActors,
-  NOBODY,
-  OWNER_ONLY,
   PROJECT_ID,
   removeDocument,
   seedDocument,
+  seedInCollection,
   setUpEstate,
   UNIT_ID,
 } from './support/estate';
-import { deleteAs, getAs, listAs, setAs, updateAs } from './support/requests';
+import { deleteDocumentAs, getDocumentAs, listDocumentsAs, setDocumentAs, updateDocumentAs } from './support/requests';
 
 setUpEstate();
 
 async function seedInvoice() {
-  return `invoices/${await seedInCollection('invoices', { unitId: UNIT_ID })}`;
+  return (await seedInCollection('invoices', { unitId: UNIT_ID })).path;
 }
 
 describe('session documents', () => {
   const getOwnerSessionPath = () => `sessions/${actors.owner.sessionId}`;
 
   test('only the token that names a session gets it', async () => {
-    expect(await getAllowedActors((actor) => getAs(actor, getOwnerSessionPath()))).toEqual(OWNER_ONLY);
+    expect(await getAllowedActors((actor) => getDocumentAs(actor, getOwnerSessionPath()))).toEqual(OWNER_ONLY);
   });
 
   test('a signed-out device reads that its session is gone', async () => {
     const resident = await createResident();
     await removeDocument(`sessions/${resident.sessionId}`);
 
-    const snapshot = await getAs(resident, `sessions/${resident.sessionId}`);
+    const snapshot = await getDocumentAs(resident, `sessions/${resident.sessionId}`);
 
     expect(snapshot.exists()).toBe(false);
   });
@@ -44,14 +42,14 @@ describe('session documents', () => {
     const resident = await createResident();
     await removeDocument(`sessions/${resident.sessionId}`);
 
-    await assertFails(setAs(resident, `sessions/${resident.sessionId}`, { userId: resident.userId }));
+    await assertFails(setDocumentAs(resident, `sessions/${resident.sessionId}`, { userId: resident.userId }));
   });
 
   test.each([
-    ['lists', (actor) => listAs(actor, 'sessions', [['userId', '==', actor.userId]])],
-    ['creates', (actor) => setAs(actor, `sessions/${createId()}`, { userId: actor.userId })],
-    ['updates', (actor) => updateAs(actor, getOwnerSessionPath(), { deviceId: 'other' })],
-    ['deletes', (actor) => deleteAs(actor, getOwnerSessionPath())],
+    ['lists', (actor) => listDocumentsAs(actor, 'sessions', [['userId', '==', actor.userId]])],
+    ['creates', (actor) => setDocumentAs(actor, `sessions/${createId()}`, { userId: actor.userId })],
+    ['updates', (actor) => updateDocumentAs(actor, getOwnerSessionPath(), { deviceId: 'other' })],
+    ['deletes', (actor) => deleteDocumentAs(actor, getOwnerSessionPath())],
   ])('nobody %s', async (_operation, sendRequest) => {
     expect(await getAllowedActors(sendRequest)).toEqual(NOBODY);
   });
@@ -60,11 +58,11 @@ describe('session documents', () => {
 describe('access with a valid token', () => {
   test('ends when the session is deleted', async () => {
     const [resident, invoicePath] = await Promise.all([createResident(), seedInvoice()]);
-    await assertSucceeds(getAs(resident, invoicePath));
+    await assertSucceeds(getDocumentAs(resident, invoicePath));
 
     await removeDocument(`sessions/${resident.sessionId}`);
 
-    await assertFails(getAs(resident, invoicePath));
+    await assertFails(getDocumentAs(resident, invoicePath));
   });
 
   test.each([
@@ -74,31 +72,31 @@ describe('access with a valid token', () => {
   ])('is denied with %s', async (_description, getClaims) => {
     const actor = { ...actors.owner, firestore: connectWithClaims(actors.owner.userId, getClaims()) };
 
-    await assertFails(getAs(actor, await seedInvoice()));
+    await assertFails(getDocumentAs(actor, await seedInvoice()));
   });
 
   test("to a unit's records ends when the membership is deleted", async () => {
     const [resident, invoicePath] = await Promise.all([createResident(), seedInvoice()]);
-    await assertSucceeds(getAs(resident, invoicePath));
+    await assertSucceeds(getDocumentAs(resident, invoicePath));
 
     await removeDocument(`memberships/${resident.membershipId}`);
 
-    await assertFails(getAs(resident, invoicePath));
+    await assertFails(getDocumentAs(resident, invoicePath));
   });
 
   test("to a project's records ends when the project membership is deleted", async () => {
     const resident = await createResident();
-    await assertSucceeds(listAs(resident, 'announcements', [['projectId', '==', PROJECT_ID]]));
+    await assertSucceeds(listDocumentsAs(resident, 'announcements', [['projectId', '==', PROJECT_ID]]));
 
     await removeDocument(`projectMembers/${getProjectMemberId(resident.userId, PROJECT_ID)}`);
 
-    await assertFails(listAs(resident, 'announcements', [['projectId', '==', PROJECT_ID]]));
+    await assertFails(listDocumentsAs(resident, 'announcements', [['projectId', '==', PROJECT_ID]]));
   });
 
   test("is denied when the membership under the caller's id names another user", async () => {
     const resident = await createResident();
     await seedDocument(`memberships/${resident.membershipId}`, { userId: 'other', unitId: UNIT_ID });
 
-    await assertFails(getAs(resident, await seedInvoice()));
+    await assertFails(getDocumentAs(resident, await seedInvoice()));
   });
 });

@@ -2,17 +2,9 @@ import { MAX_DISPLAY_NAME_LENGTH, NOTIFICATION_KINDS } from '@chaikha/domain';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { deleteField, serverTimestamp } from 'firebase/firestore';
 
-import { seedInCollection } from './support/content';
-import {
-  actors,
-  createResident,
-  getAllowedActors,
-  NOBODY,
-  OWNER_ONLY,
-  removeDocument,
-  setUpEstate,
-} from './support/estate';
-import { deleteAs, getAs, listAs, setAs, updateAs } from './support/requests';
+import { getAllowedActors, NOBODY, OWNER_ONLY } from './support/access';
+import { actors, createResident, removeDocument, seedInCollection, setUpEstate } from './support/estate';
+import { deleteDocumentAs, getDocumentAs, listDocumentsAs, setDocumentAs, updateDocumentAs } from './support/requests';
 
 setUpEstate();
 
@@ -22,16 +14,18 @@ describe('users', () => {
   const everyPreference = Object.fromEntries(NOTIFICATION_KINDS.map((kind) => [kind, preference]));
 
   test('only the user gets their profile', async () => {
-    expect(await getAllowedActors((actor) => getAs(actor, getOwnerPath()))).toEqual(OWNER_ONLY);
+    expect(await getAllowedActors((actor) => getDocumentAs(actor, getOwnerPath()))).toEqual(OWNER_ONLY);
   });
 
   test('only the user updates their profile', async () => {
-    expect(await getAllowedActors((actor) => updateAs(actor, getOwnerPath(), { locale: 'en' }))).toEqual(OWNER_ONLY);
+    expect(await getAllowedActors((actor) => updateDocumentAs(actor, getOwnerPath(), { locale: 'en' }))).toEqual(
+      OWNER_ONLY,
+    );
   });
 
   test.each([
-    ['lists', (actor) => listAs(actor, 'users')],
-    ['deletes', (actor) => deleteAs(actor, getOwnerPath())],
+    ['lists', (actor) => listDocumentsAs(actor, 'users')],
+    ['deletes', (actor) => deleteDocumentAs(actor, getOwnerPath())],
   ])('nobody %s', async (_operation, sendRequest) => {
     expect(await getAllowedActors(sendRequest)).toEqual(NOBODY);
   });
@@ -41,7 +35,7 @@ describe('users', () => {
     await removeDocument(`users/${resident.userId}`);
 
     await assertFails(
-      setAs(resident, `users/${resident.userId}`, { displayName: 'Mali', locale: 'th', lockMode: 'off' }),
+      setDocumentAs(resident, `users/${resident.userId}`, { displayName: 'Mali', locale: 'th', lockMode: 'off' }),
     );
   });
 
@@ -52,7 +46,7 @@ describe('users', () => {
     ['a preference for every kind', { notificationPreferences: everyPreference }],
     ['one preference by its field path', { 'notificationPreferences.package': preference }],
   ])('accepts %s', async (_description, changes) => {
-    await assertSucceeds(updateAs(actors.owner, getOwnerPath(), changes));
+    await assertSucceeds(updateDocumentAs(actors.owner, getOwnerPath(), changes));
   });
 
   test.each([
@@ -71,43 +65,43 @@ describe('users', () => {
     ['a preference without a channel', { notificationPreferences: { invoice: { isAlertEnabled: true } } }],
     ['a preference with an extra field', { notificationPreferences: { invoice: { ...preference, note: 'x' } } }],
   ])('refuses %s', async (_description, changes) => {
-    await assertFails(updateAs(actors.owner, getOwnerPath(), changes));
+    await assertFails(updateDocumentAs(actors.owner, getOwnerPath(), changes));
   });
 
   test.each(NOTIFICATION_KINDS)('refuses a non-boolean %s preference', async (kind) => {
     const notificationPreferences = { [kind]: { ...preference, isEmailEnabled: 'yes' } };
 
-    await assertFails(updateAs(actors.owner, getOwnerPath(), { notificationPreferences }));
+    await assertFails(updateDocumentAs(actors.owner, getOwnerPath(), { notificationPreferences }));
   });
 
   test('a user without a name yet can change their locale and lock mode', async () => {
     const resident = await createResident({ displayName: '' });
 
-    await assertSucceeds(updateAs(resident, `users/${resident.userId}`, { locale: 'en', lockMode: 'pin' }));
+    await assertSucceeds(updateDocumentAs(resident, `users/${resident.userId}`, { locale: 'en', lockMode: 'pin' }));
   });
 });
 
-describe('device updates', () => {
+describe('a device update', () => {
   const getOwnerPath = () => `devices/${actors.owner.deviceId}`;
 
   test('only the device itself records that it was seen', async () => {
     const changes = { lastSeen: serverTimestamp() };
 
-    expect(await getAllowedActors((actor) => updateAs(actor, getOwnerPath(), changes))).toEqual(OWNER_ONLY);
+    expect(await getAllowedActors((actor) => updateDocumentAs(actor, getOwnerPath(), changes))).toEqual(OWNER_ONLY);
   });
 
   test("a device cannot update the same user's other device", async () => {
-    const deviceId = await seedInCollection('devices', { userId: actors.owner.userId });
+    const { path } = await seedInCollection('devices', { userId: actors.owner.userId });
 
-    await assertFails(updateAs(actors.owner, `devices/${deviceId}`, { lastSeen: serverTimestamp() }));
+    await assertFails(updateDocumentAs(actors.owner, path, { lastSeen: serverTimestamp() }));
   });
 
   test.each([
     ['a push token', { pushToken: 'token' }],
     ['a null push token', { pushToken: null }],
     ['a removed push token', { pushToken: deleteField() }],
-  ])('accept %s', async (_description, changes) => {
-    await assertSucceeds(updateAs(actors.owner, getOwnerPath(), changes));
+  ])('accepts %s', async (_description, changes) => {
+    await assertSucceeds(updateDocumentAs(actors.owner, getOwnerPath(), changes));
   });
 
   test.each([
@@ -116,28 +110,28 @@ describe('device updates', () => {
     ['a push token that is not a string', { pushToken: 7 }],
     ['another sessionId', { sessionId: 'other' }],
     ['another userId', { userId: 'other' }],
-  ])('refuse %s', async (_description, changes) => {
-    await assertFails(updateAs(actors.owner, getOwnerPath(), changes));
+  ])('refuses %s', async (_description, changes) => {
+    await assertFails(updateDocumentAs(actors.owner, getOwnerPath(), changes));
   });
 });
 
-describe('notification updates', () => {
+describe('a notification update', () => {
   async function seedNotification() {
     const notification = { userId: actors.owner.userId, title: 'Kerry', read: false };
-    return `notifications/${await seedInCollection('notifications', notification)}`;
+    return (await seedInCollection('notifications', notification)).path;
   }
 
   test('only the recipient marks a notification read', async () => {
     const path = await seedNotification();
 
-    expect(await getAllowedActors((actor) => updateAs(actor, path, { read: true }))).toEqual(OWNER_ONLY);
+    expect(await getAllowedActors((actor) => updateDocumentAs(actor, path, { read: true }))).toEqual(OWNER_ONLY);
   });
 
   test.each([
     ['a read flag that is not a boolean', { read: 'yes' }],
     ['a changed title', { read: true, title: 'Forged' }],
     ['another recipient', { read: true, userId: 'other' }],
-  ])('refuse %s', async (_description, changes) => {
-    await assertFails(updateAs(actors.owner, await seedNotification(), changes));
+  ])('refuses %s', async (_description, changes) => {
+    await assertFails(updateDocumentAs(actors.owner, await seedNotification(), changes));
   });
 });

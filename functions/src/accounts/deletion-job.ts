@@ -1,11 +1,13 @@
-import { FORMER_RESIDENT_NAME } from '@chaikha/domain';
+import { bookingSchema, FORMER_RESIDENT_NAME } from '@chaikha/domain';
 import { getAuth } from 'firebase-admin/auth';
 
 import { firestore } from '../core/database';
+import { parseSnapshotOrSkip } from '../core/malformed-documents';
 import { deleteEachDocument, updateEachDocument, writeEachDocument } from '../core/pages';
 import type { BlobStore } from '../core/services';
 import { getUploadCounterReference } from '../media/upload';
 import { getInviteFailuresReference } from '../memberships/invite-codes';
+import { getRepairCounterReference } from '../repairs/callables';
 import { anonymizeOrDeleteUploads } from './uploads';
 
 async function anonymizeOrDeleteContent(userId: string, shouldDeleteContent: boolean): Promise<void> {
@@ -31,7 +33,8 @@ async function anonymizeUnitRecords(userId: string, deletedAt: Date): Promise<vo
   await updateEachDocument(firestore.collection('paymentReports').where('userId', '==', userId), { userId: null });
   await updateEachDocument(firestore.collection('repairRequests').where('userId', '==', userId), { userId: null });
   await writeEachDocument(firestore.collection('bookings').where('userId', '==', userId), (transaction, booking) => {
-    if (booking.get('start').toDate() > deletedAt) transaction.delete(booking.ref);
+    const start = parseSnapshotOrSkip(bookingSchema, booking)?.start;
+    if (start && start > deletedAt.getTime()) transaction.delete(booking.ref);
     else transaction.update(booking.ref, { userId: null });
   });
 }
@@ -42,6 +45,7 @@ async function deletePrivateRecords(userId: string): Promise<void> {
   await deleteEachDocument(firestore.collection('blocks').where('blockerId', '==', userId));
   await getUploadCounterReference(userId).delete();
   await getInviteFailuresReference(userId).delete();
+  await getRepairCounterReference(userId).delete();
 }
 
 /** A rerun resumes an interrupted job: each step selects by `userId`, and the job document is deleted last. */

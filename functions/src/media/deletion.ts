@@ -7,18 +7,15 @@ import { firestore } from '../core/database';
 import { createRefusal } from '../core/refusal';
 import type { BlobStore } from '../core/services';
 import { getMediaReference, getTombstoneReference, OFFICE_OWNER_ID } from './media-record';
+import { getReferenceQuery } from './references';
 import { requireRequesterId } from './requester';
 
-function replaceWithTombstone(transaction: Transaction, record: DocumentSnapshot): void {
+export function replaceWithTombstone(transaction: Transaction, record: DocumentSnapshot): void {
   transaction.set(getTombstoneReference(record.id), {
     ownerId: record.get('ownerId'),
     contentHash: record.get('contentHash') ?? null,
   });
   transaction.delete(record.ref);
-}
-
-export function getSlipReportQuery(slipKey: string) {
-  return firestore.collection('paymentReports').where('slipKey', '==', slipKey).limit(1);
 }
 
 /** Deletes a file for its owner or the office. Repeating the request succeeds. */
@@ -32,7 +29,7 @@ export async function deleteRequestedMedia(blobStore: BlobStore, token: DecodedI
       throw createRefusal('not_found', `Key ${key} does not exist or is not the caller's.`);
     }
 
-    if (record.get('kind') === 'slip' && !(await transaction.get(getSlipReportQuery(key))).empty) {
+    if (record.get('kind') === 'slip' && !(await transaction.get(getReferenceQuery(record))).empty) {
       throw createRefusal('media_in_use', `A payment report references slip ${key}.`);
     }
     if (record.exists) replaceWithTombstone(transaction, record);

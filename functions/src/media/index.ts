@@ -1,44 +1,17 @@
-import { clientIdSchema } from '@chaikha/domain';
-import { HttpsError, onRequest } from 'firebase-functions/https';
+import { onRequest } from 'firebase-functions/https';
 
-import { parseRequestData } from '../core/callable';
-import { createRefusal } from '../core/refusal';
 import type { ServerServices } from '../core/services';
-import { deleteRequestedMedia } from './deletion';
-import { downloadMedia } from './download';
-import { verifyBearerToken } from './requester';
-import { uploadMedia } from './upload';
+import { defineDailyJob } from '../core/trigger';
+import { handleMediaRequest } from './request-handler';
+import { deleteUnreferencedUploads } from './unreferenced-uploads';
 
 export function createMediaFunctions({ blobStore, isMediaCorsEnabled }: ServerServices) {
   return {
-    media: onRequest({ cors: isMediaCorsEnabled }, async (request, response) => {
-      response.set({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
-      try {
-        const token = await verifyBearerToken(request.get('authorization'));
-        const key = parseRequestData(clientIdSchema, request.path.slice(1));
-
-        switch (request.method) {
-          case 'PUT':
-            // rawBody is undefined when the request has no body or no Content-Type.
-            await uploadMedia(blobStore, token, { key, query: request.query, content: request.rawBody ?? Buffer.of() });
-            response.json({ key });
-            break;
-          case 'GET': {
-            const { content, contentType } = await downloadMedia(blobStore, token, key);
-            response.type(contentType).send(content);
-            break;
-          }
-          case 'DELETE':
-            await deleteRequestedMedia(blobStore, token, key);
-            response.json({ key });
-            break;
-          default:
-            throw createRefusal('invalid_input', `Method ${request.method} is not PUT, GET or DELETE.`);
-        }
-      } catch (error) {
-        if (!(error instanceof HttpsError)) throw error;
-        response.status(error.httpErrorCode.status).json(error.details);
-      }
-    }),
+    media: onRequest({ cors: isMediaCorsEnabled }, (request, response) =>
+      handleMediaRequest(blobStore, request, response),
+    ),
+    deleteUnreferencedUploadsDaily: defineDailyJob('03:00', (currentTime) =>
+      deleteUnreferencedUploads(blobStore, currentTime),
+    ),
   };
 }

@@ -1,9 +1,9 @@
-import { DAY_MS, MAX_DAILY_UPLOAD_COUNT } from '@chaikha/domain';
+import { MAX_DAILY_UPLOAD_COUNT } from '@chaikha/domain';
 import type { DecodedIdToken } from 'firebase-admin/auth';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { runRequestTransaction } from '../core/callable';
-import { readCounter } from '../core/counter';
+import { consumeDailyQuota } from '../core/counter';
 import { firestore } from '../core/database';
 import { computeHash } from '../core/hash';
 import { createRefusal } from '../core/refusal';
@@ -11,6 +11,7 @@ import type { BlobStore } from '../core/services';
 import { requireContentType } from './content-type';
 import { getMediaReference, getTombstoneReference, OFFICE_OWNER_ID } from './media-record';
 import { requireRequesterId } from './requester';
+import { getReferenceCheckTime } from './unreferenced-uploads';
 import { getUploadScope } from './upload-scope';
 
 interface Upload {
@@ -24,12 +25,9 @@ export function getUploadCounterReference(userId: string) {
 }
 
 async function countUpload(transaction: Transaction, userId: string, currentTime: Date): Promise<void> {
-  const reference = getUploadCounterReference(userId);
-  const counter = await readCounter(transaction, reference, currentTime, DAY_MS);
-  if (counter.count >= MAX_DAILY_UPLOAD_COUNT) {
+  if (!(await consumeDailyQuota(transaction, getUploadCounterReference(userId), MAX_DAILY_UPLOAD_COUNT, currentTime))) {
     throw createRefusal('media_quota_exceeded', `The limit is ${MAX_DAILY_UPLOAD_COUNT} uploads a day.`);
   }
-  transaction.set(reference, { ...counter, count: counter.count + 1 });
 }
 
 export async function uploadMedia(blobStore: BlobStore, token: DecodedIdToken, { key, query, content }: Upload) {
@@ -49,11 +47,23 @@ export async function uploadMedia(blobStore: BlobStore, token: DecodedIdToken, {
       ? Object.entries(identity).some(([field, value]) => record.get(field) !== value)
       : tombstone.exists && (tombstone.get('ownerId') !== ownerId || tombstone.get('contentHash') !== contentHash);
     if (isConflict) throw createRefusal('id_conflict', `Key ${key} was used for another file.`);
-    if (record.exists) return;
 
-    const createdAt = new Date();
-    if (ownerId !== OFFICE_OWNER_ID) await countUpload(transaction, ownerId, createdAt);
-    transaction.create(reference, { ...identity, contentType, size: content.length, createdAt });
+    const currentTime = new Date();
+    const isResident = ownerId !== OFFICE_OWNER_ID;
+    const referenceCheckAt = isResident ? getReferenceCheckTime(currentTime) : null;
+    if (record.exists) {
+      transaction.update(reference, { referenceCheckAt });
+      return;
+    }
+
+    if (isResident) await countUpload(transaction, ownerId, currentTime);
+    transaction.create(reference, {
+      ...identity,
+      contentType,
+      size: content.length,
+      createdAt: currentTime,
+      referenceCheckAt,
+    });
   });
   await blobStore.write(key, content);
 

@@ -2,7 +2,7 @@ import { type CallableInput, type CallableOutput, membershipSchema } from '@chai
 
 import { requireMembership } from '../core/access';
 import type { CallContext } from '../core/callable';
-import { firestore } from '../core/database';
+import { firestore, parseSnapshot } from '../core/database';
 
 /** Returns names and roles only, in order of joining: housemates learn neither uids nor addresses. */
 export async function listHomeMembers(
@@ -10,11 +10,11 @@ export async function listHomeMembers(
   { transaction, caller }: CallContext,
 ): Promise<CallableOutput<'listHomeMembers'>> {
   await requireMembership(transaction, caller.userId, unitId);
-  const memberships = await transaction.get(firestore.collection('memberships').where('unitId', '==', unitId));
+  const { docs } = await transaction.get(firestore.collection('memberships').where('unitId', '==', unitId));
+  const memberships = docs.flatMap((snapshot) => parseSnapshot(membershipSchema, snapshot) ?? []);
 
   const members = await Promise.all(
-    memberships.docs.map(async (membership) => {
-      const { userId, role, joinedAt } = membershipSchema.parse({ ...membership.data(), id: membership.id });
+    memberships.map(async ({ userId, role, joinedAt }) => {
       const user = await transaction.get(firestore.doc(`users/${userId}`));
       return { displayName: user.get('displayName') ?? '', role, joinedAt, isCurrentUser: userId === caller.userId };
     }),

@@ -1,10 +1,12 @@
 import {
   type CallableInput,
+  documentIdSchema,
   getMembershipId,
   getProjectMemberId,
   INVITE_CODE_LENGTH,
   inviteCodeInputSchema,
   MINUTE_MS,
+  projectSchema,
   type RefusalReason,
   roleSchema,
   timestampSchema,
@@ -14,20 +16,24 @@ import { z } from 'zod';
 
 import type { CallContext } from '../core/callable';
 import { getSecondsUntil, readCounter } from '../core/counter';
-import { firestore, parseSnapshot } from '../core/database';
+import { firestore } from '../core/database';
+import { parseSnapshotOrSkip } from '../core/malformed-documents';
 import { createRefusal } from '../core/refusal';
 
 const MAX_FAILURE_COUNT = 5;
 const LOCKOUT_MS = 15 * MINUTE_MS;
 
 const inviteSchema = z.object({
-  unitId: z.string(),
+  unitId: documentIdSchema,
   role: roleSchema,
   expiresAt: timestampSchema,
   moveInAt: timestampSchema.nullish(),
   usedBy: z.string().nullish(),
   requestId: z.string().nullish(),
 });
+
+const invitedUnitSchema = unitSchema.extend({ projectId: documentIdSchema });
+const invitedProjectSchema = projectSchema.pick({ name: true, enabled: true });
 
 export function getInviteFailuresReference(userId: string) {
   return firestore.doc(`inviteFailureCounters/${userId}`);
@@ -57,7 +63,7 @@ export async function redeemInviteCode(
   }
 
   const inviteReference = firestore.doc(`inviteCodes/${normalizedCode}`);
-  const invite = parseSnapshot(inviteSchema, await transaction.get(inviteReference));
+  const invite = parseSnapshotOrSkip(inviteSchema, await transaction.get(inviteReference));
   if (!invite) return countFailure('invite_code_not_found', 'inviteCode does not exist.');
 
   const membershipId = getMembershipId(userId, invite.unitId);
@@ -65,9 +71,11 @@ export async function redeemInviteCode(
   if (invite.usedBy === userId && invite.requestId === requestId && membership.exists) return { membershipId };
   if (invite.usedBy) return countFailure('invite_code_used', 'inviteCode was already used.');
 
-  const unit = parseSnapshot(unitSchema, await transaction.get(firestore.doc(`units/${invite.unitId}`)));
-  const project = unit && (await transaction.get(firestore.doc(`projects/${unit.projectId}`)));
-  if (!unit || project?.get('enabled') !== true) {
+  const unit = parseSnapshotOrSkip(invitedUnitSchema, await transaction.get(firestore.doc(`units/${invite.unitId}`)));
+  const project =
+    unit &&
+    parseSnapshotOrSkip(invitedProjectSchema, await transaction.get(firestore.doc(`projects/${unit.projectId}`)));
+  if (!unit || !project?.enabled) {
     return countFailure('project_not_supported', 'The unit of inviteCode is not in an enabled project.');
   }
   if (invite.expiresAt < currentTime.getTime()) return countFailure('invite_code_expired', 'inviteCode has expired.');
@@ -79,7 +87,7 @@ export async function redeemInviteCode(
     unitId: unit.id,
     projectId,
     role: invite.role,
-    projectName: project.get('name'),
+    projectName: project.name,
     unitLabel: unit.label,
     joinedAt: currentTime,
     historyStartAt: new Date(Math.min(invite.moveInAt ?? Infinity, currentTime.getTime())),

@@ -3,10 +3,24 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { requireMembership } from '../core/access';
 import type { CallContext } from '../core/callable';
+import { consumeDailyQuota } from '../core/counter';
 import { firestore } from '../core/database';
 import { parseSnapshotOrSkip } from '../core/malformed-documents';
 import { createRefusal } from '../core/refusal';
 import { hasMatchingMedia } from '../media/media-record';
+
+const MAX_DAILY_REQUEST_COUNT = 20;
+
+export function getRepairCounterReference(userId: string) {
+  return firestore.doc(`repairCounters/${userId}`);
+}
+
+async function countRequest({ transaction, caller, currentTime }: CallContext): Promise<void> {
+  const reference = getRepairCounterReference(caller.userId);
+  if (!(await consumeDailyQuota(transaction, reference, MAX_DAILY_REQUEST_COUNT, currentTime))) {
+    throw createRefusal('repair_quota_exceeded', `The limit is ${MAX_DAILY_REQUEST_COUNT} repair requests a day.`);
+  }
+}
 
 async function requireOwnPhoto(photoKey: string, unitId: string, { transaction, caller }: CallContext): Promise<void> {
   if (!(await hasMatchingMedia(transaction, photoKey, { ownerId: caller.userId, kind: 'repair', unitId }))) {
@@ -44,6 +58,7 @@ export async function createRepairRequest(input: CallableInput<'createRepairRequ
 
   const photoKeys = [...new Set(input.photoKeys)];
   for (const photoKey of photoKeys) await requireOwnPhoto(photoKey, unitId, context);
+  await countRequest(context);
 
   transaction.create(reference, {
     projectId,

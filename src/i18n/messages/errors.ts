@@ -51,6 +51,8 @@ export const errors = defineMessages<Record<ErrorReason, string>>({
     booking_limit_reached: 'Your home has used all its bookings here. Cancel one, or wait until one ends.',
     booking_not_cancellable: 'This booking can no longer be cancelled.',
     repairs_not_enabled: 'Your project doesn’t take repair requests in the app. Use the office chat instead.',
+    repair_quota_exceeded:
+      'You’ve reached today’s limit of 20 repair requests. Use the office chat for anything urgent.',
     repair_not_cancellable: 'The office has already picked this up. Use the office chat to change it.',
     repair_not_rateable: 'A repair can be rated after it’s done.',
   },
@@ -102,6 +104,7 @@ export const errors = defineMessages<Record<ErrorReason, string>>({
     booking_limit_reached: 'บ้านของคุณใช้สิทธิ์จองครบแล้ว กรุณายกเลิกรายการเดิมหรือรอให้รายการเดิมสิ้นสุด',
     booking_not_cancellable: 'ยกเลิกการจองนี้ไม่ได้แล้ว',
     repairs_not_enabled: 'โครงการของคุณไม่ได้เปิดรับแจ้งซ่อมผ่านแอป กรุณาแชทกับนิติบุคคลแทน',
+    repair_quota_exceeded: 'วันนี้แจ้งซ่อมครบ 20 รายการแล้ว หากเป็นเรื่องด่วนกรุณาแชทกับนิติบุคคล',
     repair_not_cancellable: 'นิติบุคคลรับเรื่องแล้ว หากต้องการเปลี่ยนแปลงกรุณาแชทกับนิติบุคคล',
     repair_not_rateable: 'ให้คะแนนได้หลังซ่อมเสร็จ',
   },

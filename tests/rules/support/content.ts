@@ -1,8 +1,7 @@
 import { getRoomChatId } from '@chaikha/domain';
 import { serverTimestamp } from 'firebase/firestore';
 
-import { createId } from '../../support/ids';
-import { type Actor, actors, PROJECT_ID, seedDocument } from './estate';
+import { type Actor, actors, PROJECT_ID, seedInCollection } from './estate';
 
 export const ROOM_MESSAGES_PATH = `chats/${getRoomChatId(PROJECT_ID)}/messages`;
 
@@ -28,13 +27,7 @@ export function buildComment(author: Actor, postId: string, overrides = {}) {
   return { ...buildContent(author), projectId: PROJECT_ID, postId, ...overrides };
 }
 
-/** Stores `data` under a new id, which it resolves to. */
-export async function seedInCollection(collectionPath: string, data: object): Promise<string> {
-  const documentId = createId();
-  await seedDocument(`${collectionPath}/${documentId}`, data);
-  return documentId;
-}
-
-export function seedPost(overrides = {}) {
-  return seedInCollection('posts', buildPost(actors.owner, overrides));
+/** Resolves to the id of a new post by the owner. */
+export async function seedPost(overrides = {}) {
+  return (await seedInCollection('posts', buildPost(actors.owner, overrides))).id;
 }

@@ -23,13 +23,7 @@ export interface Actor {
   firestore: Firestore;
 }
 
-type ActorName = 'owner' | 'housemate' | 'otherUnit' | 'otherProject' | 'signedOut' | 'revokedSession';
-
-export const NOBODY: ActorName[] = [];
-export const OWNER_ONLY: ActorName[] = ['owner'];
-export const UNIT_MEMBERS: ActorName[] = ['owner', 'housemate'];
-export const PROJECT_MEMBERS: ActorName[] = ['owner', 'housemate', 'otherUnit'];
-export const SIGNED_IN_USERS: ActorName[] = ['owner', 'housemate', 'otherUnit', 'otherProject'];
+export type ActorName = 'owner' | 'housemate' | 'otherUnit' | 'otherProject' | 'signedOut' | 'revokedSession';
 
 /** `signedOut` and `revokedSession` have the owner's ids, so only their token differs from the owner's. */
 export const actors = {} as Record<ActorName, Actor>;
@@ -38,6 +32,13 @@ let testEnvironment: RulesTestEnvironment;
 
 export function seedDocument(documentPath: string, data: DocumentData) {
   return testEnvironment.withSecurityRulesDisabled((context) => setDoc(doc(context.firestore(), documentPath), data));
+}
+
+export async function seedInCollection(collectionPath: string, data: DocumentData) {
+  const id = createId();
+  const documentPath = `${collectionPath}/${id}`;
+  await seedDocument(documentPath, data);
+  return { id, path: documentPath };
 }
 
 export function removeDocument(documentPath: string) {
@@ -96,24 +97,4 @@ export function setUpEstate(): void {
   });
 
   afterAll(() => testEnvironment.cleanup());
-}
-
-/** Resolves to false on `permission-denied`, and rejects on any other error. */
-function isAllowed(request: Promise<unknown>): Promise<boolean> {
-  return request.then(
-    () => true,
-    (error) => {
-      if (error.code === 'permission-denied') return false;
-      throw error;
-    },
-  );
-}
-
-/** Sends the request as every actor. The owner goes last, so that its write does not change what the others meet. */
-export async function getAllowedActors(sendRequest: (actor: Actor) => Promise<unknown>): Promise<string[]> {
-  const allowedNames = [];
-  for (const [name, actor] of Object.entries(actors).reverse()) {
-    if (await isAllowed(sendRequest(actor))) allowedNames.unshift(name);
-  }
-  return allowedNames;
 }

@@ -1,13 +1,11 @@
 // Import this before any module of functions/src. It points them at a project of this test file's own, in which the
 // emulator fires no trigger, so that a test calls each handler itself.
-import { LOOPBACK_HOST } from '../../../dev/environment';
+import { getAdminEnvironment, LOOPBACK_HOST } from '../../../dev/environment';
 import { createId, ports } from '../../support';
 
 export const ISOLATED_ENVIRONMENT = {
   GCLOUD_PROJECT: `demo-${createId()}`,
-  FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,
-  FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.auth}`,
-  METADATA_SERVER_DETECTION: 'none',
+  ...getAdminEnvironment({ host: LOOPBACK_HOST, ports }),
 };
 
 Object.assign(process.env, ISOLATED_ENVIRONMENT);

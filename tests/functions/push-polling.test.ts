@@ -1,12 +1,12 @@
 import { callFunction, createDocuments, type Resident, serverTimestamp, signInResident } from '../support';
-import { expectRefusal } from './accounts-support/requests';
+import { expectRefusal } from './support/refusals';
 
 function createNotifications(
   { userId }: Resident,
-  count: number,
+  notificationCount: number,
   getCreatedAt = (_index: number) => serverTimestamp(),
 ) {
-  const notifications = Array.from({ length: count }, (_, index) => ({
+  const notifications = Array.from({ length: notificationCount }, (_, index) => ({
     userId,
     projectId: 'project',
     kind: 'announcement',
