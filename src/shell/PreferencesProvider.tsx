@@ -10,7 +10,7 @@ import { THEMES } from '@/theme';
 
 /** Applies the chosen language and appearance, which default to the phone's. */
 export function PreferencesProvider({ children }: { children: ReactNode }) {
-  const { device } = useServices();
+  const { device, system } = useServices();
   const preferences = useClientSelector((state) => state.preferences);
   const systemAppearance = useColorScheme() === 'dark' ? 'dark' : 'light';
   const appearance = preferences.appearance === 'system' ? systemAppearance : preferences.appearance;
@@ -18,6 +18,7 @@ export function PreferencesProvider({ children }: { children: ReactNode }) {
 
   const [translator] = useState(() => createTranslator(locale));
   useEffect(() => void translator.changeLanguage(locale), [translator, locale]);
+  useEffect(() => system.setAppearance(preferences.appearance), [system, preferences.appearance]);
 
   return (
     <I18nextProvider i18n={translator}>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createResidentWithHome, office } from '../support';
 import { allowConsoleMessage, closeApp, launchAs, openLink, pressControl } from '../support/phone';
@@ -30,4 +30,14 @@ test('a screen that throws shows the error screen, and Retry recovers', async ()
   await pressControl('Retry');
 
   expect(await screen.findByText('฿1,500.00')).toBeOnTheScreen();
+});
+
+test('the chosen appearance also applies to the keyboard and pickers of the system', async () => {
+  const phone = await launchAs(await createResidentWithHome());
+  await openLink('chaikha://account');
+
+  await pressControl(/Appearance/);
+  await pressControl('Dark', 'radio');
+
+  await waitFor(() => expect(phone.system.setAppearance).toHaveBeenLastCalledWith('dark'));
 });

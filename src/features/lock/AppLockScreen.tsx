@@ -14,7 +14,6 @@ import {
   useToast,
 } from '@/components';
 import { useServices } from '@/services';
-import { useUserUpdater } from '@/session';
 
 import { useEnrolledBiometric, useLockMode } from './lock-hooks';
 import { type LockChange, LockChangeFlow } from './LockChangeFlow';
@@ -23,7 +22,6 @@ export function AppLockScreen() {
   const { t } = useTranslation();
   const { biometrics, device } = useServices();
   const { showSuccess } = useToast();
-  const updateUser = useUserUpdater();
   const currentMode = useLockMode();
   const biometric = useEnrolledBiometric();
   const [pendingChange, setPendingChange] = useState<LockChange | null>(null);
@@ -46,8 +44,6 @@ export function AppLockScreen() {
     setPendingChange(null);
     if (type === 'change_pin') return showSuccess(t('lock.saved.pinChanged'));
     showSuccess(t(mode === 'off' ? 'lock.saved.off' : 'lock.saved.on'));
-    // The phone's record decides; the account only mirrors it, so a failed write changes nothing.
-    void Promise.allSettled([updateUser({ lockMode: mode })]);
   }
 
   return (

@@ -1,6 +1,13 @@
 import { type LockMode, MINUTE_MS } from '@chaikha/domain';
 import { screen, waitFor } from '@testing-library/react-native';
-import { createResidentWithHome, office, type ResidentWithHome, waitForDocument, waitUntil } from '@tests/support';
+import {
+  createResidentWithHome,
+  office,
+  type ResidentWithHome,
+  updateDocument,
+  waitForDocument,
+  waitUntil,
+} from '@tests/support';
 import {
   closeApp,
   createPhone,
@@ -32,9 +39,9 @@ const findLockScreen = () => screen.findByRole('heading', { name: 'Enter your PI
 const findHomeTab = () => screen.findByRole('tab', { name: 'Home', selected: true });
 
 /** Resolves to a signed-in phone whose app is closed and has its lock on. */
-async function createLockedPhone(mode: LockMode = 'pin'): Promise<Phone> {
-  const phone = await launchAs(resident);
-  await phone.waitForStoredText(resident.userId);
+async function createLockedPhone(mode: LockMode = 'pin', owner = resident): Promise<Phone> {
+  const phone = await launchAs(owner);
+  await phone.waitForStoredText(owner.userId);
   await closeApp();
   const record = { version: 1, mode, pinHash: hashSync(PIN, 4), failureCount: 0 };
   await phone.secureStorage.setItem(LOCK_STORAGE_KEY, JSON.stringify(record));
@@ -182,7 +189,41 @@ describe('biometric unlock', () => {
   });
 });
 
+describe('the lock mode of the account', () => {
+  test('is written at launch when an earlier write was lost', async () => {
+    const owner = await createResidentWithHome();
+    const phone = await createLockedPhone('pin', owner);
+
+    await phone.launch();
+
+    const user = await waitForDocument(`users/${owner.userId}`, ({ lockMode }) => lockMode !== 'off');
+    expect(user.lockMode).toBe('pin');
+  });
+
+  test('is reset by a new sign-in, which has no lock', async () => {
+    const owner = await createResidentWithHome();
+    await updateDocument(`users/${owner.userId}`, { lockMode: 'pin' });
+
+    await launchAs(owner);
+
+    const user = await waitForDocument(`users/${owner.userId}`, ({ lockMode }) => lockMode !== 'pin');
+    expect(user.lockMode).toBe('off');
+  });
+});
+
 describe('App lock settings', () => {
+  test('ask for a new PIN again when its confirmation differs', async () => {
+    await launchAs(resident);
+    await openLink('chaikha://app-lock');
+
+    await pressControl(/^PIN/, 'radio');
+    await enterPin(PIN);
+    await enterPin(WRONG_PIN);
+
+    expect(await screen.findByText('The PINs didn’t match. Choose it again.')).toBeOnTheScreen();
+    expect(screen.getByText('Choose a 6-digit PIN')).toBeOnTheScreen();
+  });
+
   test('turn the biometric lock on after a trial scan and a confirmed PIN, and mirror it to the account', async () => {
     const phone = createPhone();
     phone.biometrics.getEnrolledType.mockResolvedValue('fingerprint');
@@ -190,9 +231,6 @@ describe('App lock settings', () => {
     await openLink('chaikha://app-lock');
 
     await pressControl(/Touch ID, with PIN/, 'radio');
-    await enterPin(PIN);
-    await enterPin(WRONG_PIN);
-    await screen.findByText('The PINs didn’t match. Choose it again.');
     await enterPin(PIN);
     await enterPin(PIN);
 
