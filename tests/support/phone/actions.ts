@@ -10,7 +10,8 @@ export async function typeInto(label: string | RegExp, text: string) {
 }
 
 export async function waitForAbsence(text: string | RegExp) {
-  await waitFor(() => expect(screen.queryByText(text)).toBeNull());
+  // Not toBeNull, whose failure message serialises the element's whole fiber on every poll.
+  await waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 }
 
 /** Scrolls the virtualised list on screen, whose rows are 100 px high in Jest. */
