@@ -1,8 +1,9 @@
 import { Stack } from 'expo-router';
 
 import { AppStack, OverlayHost } from '@/components';
-import { useLocaleSync } from '@/features/auth';
-import { SessionProvider, useSession } from '@/session';
+import { useLockMode } from '@/features/lock';
+import { useLocale } from '@/i18n';
+import { SessionProvider, useSession, useUserFieldSync } from '@/session';
 import { SessionPendingScreen } from '@/shell/SessionPendingScreen';
 import { useClientSelector } from '@/store';
 
@@ -10,7 +11,8 @@ import { useClientSelector } from '@/store';
 function AccountStack() {
   const { user, selectedHome } = useSession();
   const hasProfile = user.displayName !== '';
-  useLocaleSync();
+  useUserFieldSync('locale', useLocale());
+  useUserFieldSync('lockMode', useLockMode());
 
   return (
     <OverlayHost>

@@ -1,1 +1,1 @@
-export { InviteLinkScreen as default } from '@/features/memberships/InviteLinkScreen';
+export { InviteLinkScreen as default } from '@/shell/InviteLinkScreen';

@@ -41,6 +41,8 @@ export function createConnectionMonitor(backend: Backend, connectivity: Connecti
     return () => {
       unsubscribe();
       clearTimeout(silenceTimer);
+      // Firestore outlives an activity that Android re-creates, and the next monitor assumes that it is enabled.
+      if (!hasNetwork) void enableNetwork(backend.firestore);
     };
   }
 

@@ -7,9 +7,11 @@ import type { CallFunction } from './callable-client';
 import type { ConnectionMonitor } from './connection';
 import type { ListenerRegistry } from './listener-registry';
 import type { MediaStore } from './media-store';
+import type { RestClient } from './rest-client';
 
 export interface Api {
   firestore: Firestore;
+  restClient: RestClient;
   callFunction: CallFunction;
   mediaStore: MediaStore;
   listeners: ListenerRegistry;

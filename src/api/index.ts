@@ -9,4 +9,5 @@ export * from './media-store';
 export * from './observable';
 export * from './query-cache';
 export * from './query-hooks';
+export * from './rest-client';
 export { buildQuery } from './snapshot-listeners';

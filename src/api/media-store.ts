@@ -47,7 +47,7 @@ export function createMediaStore({ backend, attachmentFiles, cacheFiles }: Servi
         headers: { ...request.headers, Authorization: `Bearer ${await user?.getIdToken()}` },
         signal: controller.signal,
       });
-      if (!response.ok) throw parseRefusal(await response.json());
+      if (!response.ok) throw parseRefusal(await response.json()) ?? new AppError('unreachable');
       const content = new Uint8Array(await response.arrayBuffer());
       // A transfer that ends after sign-out must not refill the erased cache.
       if (backend.auth.currentUser !== user) throw new AppError('session_ended');

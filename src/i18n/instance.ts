@@ -32,6 +32,7 @@ export function createTranslator(locale: Locale) {
   return translator;
 }
 
+/** Derived from `t`, because React Compiler would keep the first value of the mutable `i18n.language`. */
 export function useLocale(): Locale {
   const { t } = useTranslation();
   return t('common.locale') === 'th' ? 'th' : 'en';

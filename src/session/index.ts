@@ -6,4 +6,5 @@ export { LOCK_STORAGE_KEY } from './session-controller';
 export * from './SessionProvider';
 export * from './SignOutDialog';
 export * from './useDraft';
+export * from './useUserFieldSync';
 export * from './visibility-hooks';

@@ -7,6 +7,7 @@ import {
   createListenerRegistry,
   createMediaStore,
   createQueryClient,
+  createRestClient,
 } from '@/api';
 import type { Services } from '@/services';
 import { createClientStore } from '@/store';
@@ -21,6 +22,7 @@ export async function loadRuntime(services: Services) {
   const { store, rehydration } = createClientStore(services.storage);
   const api: Api = {
     firestore: backend.firestore,
+    restClient: createRestClient(backend.firestore.app),
     callFunction: createCallableClient(backend, () => sessionController.handleSessionEnded()),
     mediaStore: createMediaStore(services),
     listeners: createListenerRegistry(backend, queryClient),
@@ -48,8 +50,7 @@ export async function loadRuntime(services: Services) {
     };
   }
 
-  const { isLocked } = lockController;
-  return { api, isLocked, store, persistor, queryClient, sessionController, lockController, start };
+  return { api, store, persistor, queryClient, sessionController, lockController, start };
 }
 
 export type Runtime = Awaited<ReturnType<typeof loadRuntime>>;

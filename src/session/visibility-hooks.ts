@@ -10,7 +10,7 @@ function subscribeToAppState(listener: () => void) {
 }
 
 export function useIsLocked(): boolean {
-  const { isLocked } = useRuntime();
+  const { isLocked } = useRuntime().lockController;
   return useSyncExternalStore(isLocked.subscribe, isLocked.get);
 }
 

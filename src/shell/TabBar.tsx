@@ -28,7 +28,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               key={routeName}
               role="tab"
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(routeName)}
+              onPress={() => navigation.navigate(routeName, undefined, { merge: true })}
               style={styles.tab}
             >
               <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />

@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { AppStack, OverlayHost } from '@/components';
 import { OutboxSender } from '@/features/chat';
 import { useEndedHomeExit, usePendingInvite } from '@/features/memberships';
+import { BlockSender } from '@/features/moderation';
 import { PushListener } from '@/features/notifications';
 import { HomeContext, useSession } from '@/session';
 
@@ -21,6 +22,7 @@ export default function HomeLayout() {
           <Stack.Screen name="(tabs)" />
         </AppStack>
         <OutboxSender />
+        <BlockSender />
         <PushListener />
       </OverlayHost>
     </HomeContext>

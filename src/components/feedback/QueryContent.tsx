@@ -67,7 +67,8 @@ export function GoneState() {
 interface QueryContentProps<Data> {
   query: QueryResult<Data | null>;
   skeleton?: ReactNode;
-  children(data: Data): ReactNode;
+  /** Omitted by a screen that renders another component once `query` has data. */
+  children?(data: Data): ReactNode;
 }
 
 /** A screen's scrolling content in every state of `query`: first load, error, offline, gone and loaded. */
@@ -77,7 +78,7 @@ export function QueryContent<Data>({ query, skeleton = <SkeletonDetail />, child
     <ScrollContent>
       {data === undefined && <QueryPlaceholder query={query} skeleton={skeleton} />}
       {data === null && <GoneState />}
-      {data !== undefined && data !== null && children(data)}
+      {data !== undefined && data !== null && children?.(data)}
       <StaleDataNotice query={query} />
     </ScrollContent>
   );

@@ -21,6 +21,7 @@ interface ConfirmationDialogProps {
   /** Defaults to "Cancel"; null leaves the confirm button alone. */
   cancelLabel?: string | null;
   isDestructive?: boolean;
+  /** The dialog cannot be dismissed meanwhile, since that would not stop its request. */
   isLoading?: boolean;
   /** While a returned promise is pending, the confirm button shows progress. */
   onConfirm(): unknown;
@@ -29,17 +30,18 @@ interface ConfirmationDialogProps {
   children?: ReactNode;
 }
 
-export function ConfirmationDialog({ isVisible, isDestructive, onDismiss, ...props }: ConfirmationDialogProps) {
+export function ConfirmationDialog({ isVisible, isDestructive, isLoading, ...props }: ConfirmationDialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   if (!isVisible) return null;
 
   const { cancelLabel = t('common.cancel') } = props;
+  const handleDismiss = () => !isLoading && props.onDismiss();
   return (
-    <Overlay onDismiss={onDismiss}>
+    <Overlay onDismiss={handleDismiss}>
       <Modal
         visible
-        onDismiss={onDismiss}
+        onDismiss={handleDismiss}
         overlayAccessibilityLabel={t('common.close')}
         contentContainerStyle={styles.dialog}
       >
@@ -55,11 +57,13 @@ export function ConfirmationDialog({ isVisible, isDestructive, onDismiss, ...pro
           </View>
           {props.children}
           <ButtonRow>
-            {cancelLabel !== null && <Button variant="secondary" label={cancelLabel} onPress={onDismiss} />}
+            {cancelLabel !== null && (
+              <Button variant="secondary" label={cancelLabel} isDisabled={isLoading} onPress={handleDismiss} />
+            )}
             <Button
               variant={isDestructive ? 'destructive' : 'primary'}
               label={props.confirmLabel}
-              isLoading={props.isLoading}
+              isLoading={isLoading}
               onPress={props.onConfirm}
             />
           </ButtonRow>

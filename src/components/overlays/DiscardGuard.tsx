@@ -3,7 +3,12 @@ import { type NavigationAction, usePreventRemove } from 'expo-router/react-navig
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { createObservable } from '@/api';
+
 import { ConfirmationDialog } from './ConfirmationDialog';
+
+/** Increases when the user keeps editing a form instead of leaving it, so that whatever waits for it to close can stop. */
+export const cancelledNavigationCount = createObservable(0);
 
 /** Asks before the user leaves an edited form. After a successful submit, render with `isEdited` false before leaving. */
 export function DiscardGuard({ isEdited, onDiscard }: { isEdited: boolean; onDiscard?(): void }) {
@@ -19,6 +24,11 @@ export function DiscardGuard({ isEdited, onDiscard }: { isEdited: boolean; onDis
     if (blockedAction) navigation.dispatch(blockedAction);
   }
 
+  function handleDismiss() {
+    setBlockedAction(null);
+    cancelledNavigationCount.set(cancelledNavigationCount.get() + 1);
+  }
+
   return (
     <ConfirmationDialog
       isVisible={blockedAction !== null}
@@ -29,7 +39,7 @@ export function DiscardGuard({ isEdited, onDiscard }: { isEdited: boolean; onDis
       cancelLabel={t('common.discard.cancel')}
       isDestructive
       onConfirm={handleConfirm}
-      onDismiss={() => setBlockedAction(null)}
+      onDismiss={handleDismiss}
     />
   );
 }

@@ -23,9 +23,9 @@ export function CreateProfileScreen() {
       footer={
         <Button
           label={t('common.continue')}
-          isLoading={form.saving.isPending}
+          isLoading={form.submission.isBusy}
           isDisabled={!isOnline}
-          onPress={form.submit}
+          onPress={form.submitName}
         />
       }
     >
@@ -37,7 +37,7 @@ export function CreateProfileScreen() {
             icon="shield-checkmark-outline"
             title={t('privacy.title')}
             subtitle={t('auth.profile.privacySummary')}
-            onPress={() => router.push('/privacy')}
+            onPress={() => router.navigate('/privacy')}
           />
         </RowCard>
       </ScrollContent>

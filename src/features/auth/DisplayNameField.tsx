@@ -1,11 +1,11 @@
 import { isBlankText, MAX_DISPLAY_NAME_LENGTH, normalizeDisplayName } from '@chaikha/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { ErrorNotice, TextField } from '@/components';
+import { useIsOnline } from '@/api';
+import { ErrorNotice, type SubmissionOptions, TextField, useSubmission } from '@/components';
 import { useSession, useUserUpdater } from '@/session';
 
 const displayNameSchema = z
@@ -19,18 +19,19 @@ const displayNameSchema = z
   );
 const resolver = zodResolver(z.object({ displayName: displayNameSchema }));
 
-export function useDisplayNameForm() {
+export function useDisplayNameForm(options?: Pick<SubmissionOptions<unknown, void>, 'successMessage' | 'onDone'>) {
   const { user } = useSession();
   const updateUser = useUserUpdater();
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { displayName: user.displayName } });
   const { field, fieldState } = useController({ control, name: 'displayName' });
-  const saving = useMutation({ mutationFn: updateUser });
+  const submission = useSubmission({ ...options, sendRequest: updateUser });
 
-  return { field, fieldState, saving, submit: handleSubmit((values) => saving.mutate(values)) };
+  return { field, fieldState, submission, submitName: handleSubmit(submission.submit) };
 }
 
 export function DisplayNameField({ form }: { form: ReturnType<typeof useDisplayNameForm> }) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const { error } = form.fieldState;
   const message = t(error?.type === 'too_big' ? 'auth.profile.tooLong' : 'auth.profile.empty', {
     limit: MAX_DISPLAY_NAME_LENGTH,
@@ -48,9 +49,9 @@ export function DisplayNameField({ form }: { form: ReturnType<typeof useDisplayN
         autoComplete="name"
         autoCorrect={false}
         enterKeyHint="done"
-        onSubmitEditing={() => form.submit()}
+        onSubmitEditing={() => isOnline && form.submitName()}
       />
-      <ErrorNotice error={form.saving.error} />
+      <ErrorNotice error={form.submission.error} />
     </>
   );
 }

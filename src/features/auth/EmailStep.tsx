@@ -47,7 +47,7 @@ export function EmailStep({ initialEmail }: { initialEmail: string }) {
           onSubmitEditing={() => !codeRequest.isPending && submitEmail()}
         />
         <ErrorNotice error={codeRequest.error} />
-        <Button variant="text" label={t('privacy.title')} onPress={() => router.push('/privacy')} />
+        <Button variant="text" label={t('privacy.title')} onPress={() => router.navigate('/privacy')} />
       </ScrollContent>
     </DetailScreen>
   );

@@ -46,7 +46,7 @@ export function WelcomeScreen() {
             {t('auth.welcome.message')}
           </AppText>
         )}
-        <Button label={t('auth.signIn')} onPress={() => router.push('/sign-in')} style={styles.signIn} />
+        <Button label={t('auth.signIn')} onPress={() => router.navigate('/sign-in')} style={styles.signIn} />
         <Button
           variant="text"
           label={t('auth.welcome.otherLanguage')}

@@ -1,2 +1,1 @@
 export { DisplayNameField, useDisplayNameForm } from './DisplayNameField';
-export { useLocaleSync } from './useLocaleSync';

@@ -19,12 +19,12 @@ import {
   setPhoneClock,
   typeInto,
 } from '@tests/support/phone';
+import { requestSignInCode } from '@tests/support/phone/flows';
 
-async function requestCode(typedEmail: string, phone = createPhone()) {
+async function launchAndRequestCode(typedEmail: string) {
+  const phone = createPhone();
   await phone.launch();
-  await pressControl('Sign in');
-  await typeInto('E-mail address', typedEmail);
-  await pressControl('Send code');
+  await requestSignInCode(typedEmail);
   return phone;
 }
 
@@ -32,14 +32,14 @@ describe('the e-mail step', () => {
   test('opens the same account for an address typed with spaces and capitals', async () => {
     const resident = await createResidentWithHome();
 
-    await requestCode(` ${resident.email.toUpperCase()} `);
+    await launchAndRequestCode(` ${resident.email.toUpperCase()} `);
     await typeInto('Sign-in code', await waitForSignInCode(resident.email));
 
     expect(await screen.findByText(/Good .*, Mali/)).toBeOnTheScreen();
   });
 
   test('explains a malformed address without calling the server', async () => {
-    await requestCode('mali@');
+    await launchAndRequestCode('mali@');
 
     expect(await screen.findByText('Enter an address like name@example.com')).toBeOnTheScreen();
     expect(requestedUrls.filter((url) => url.includes('requestSignInCode'))).toEqual([]);
@@ -48,7 +48,7 @@ describe('the e-mail step', () => {
   test('times out on a request that hangs, keeps the address and succeeds on Retry', async () => {
     const email = createEmail();
     injectFault('requestSignInCode', 'hang');
-    await requestCode(email);
+    await launchAndRequestCode(email);
 
     await screen.findByText(/This is taking too long/, {}, { timeout: 60_000 });
     await pressControl('Retry');
@@ -59,7 +59,7 @@ describe('the e-mail step', () => {
   test('continues with the first code when the response to the request was lost', async () => {
     const email = createEmail();
     injectFault('requestSignInCode', 'drop_response');
-    await requestCode(email);
+    await launchAndRequestCode(email);
 
     await pressControl('Retry');
 
@@ -83,7 +83,7 @@ describe('the e-mail step', () => {
 describe('the code step', () => {
   test('says that a wrong code is wrong', async () => {
     const email = createEmail();
-    await requestCode(email);
+    await launchAndRequestCode(email);
     const wrongCode = (await waitForSignInCode(email)) === '000000' ? '111111' : '000000';
 
     await typeInto('Sign-in code', wrongCode);
@@ -93,7 +93,7 @@ describe('the code step', () => {
 
   test('is still open after the app was killed during a trip to the mail app', async () => {
     const email = createEmail();
-    const phone = await requestCode(email);
+    const phone = await launchAndRequestCode(email);
     await phone.waitForStoredText(email);
 
     await phone.launch();
@@ -103,7 +103,7 @@ describe('the code step', () => {
   });
 
   test('offers a new code only after 30 seconds', async () => {
-    await requestCode(createEmail());
+    await launchAndRequestCode(createEmail());
     expect(await screen.findByRole('button', { name: /Send a new code in/ })).toBeDisabled();
 
     setPhoneClock(Date.now() + 31_000);

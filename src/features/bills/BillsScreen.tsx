@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HeaderOverlap, ListRow, QueryList, RowCard, SegmentedTabs, TabScreen } from '@/components';
+import { HeaderOverlap, ListRow, QueryList, RowCard, SegmentedTabs, TabScreen, useTabParameter } from '@/components';
 import { useHome } from '@/session';
 
 import { BalanceCard } from './balance/BalanceCard';
@@ -11,6 +11,8 @@ import { useInvoices, useOpenInvoices, useReceipts } from './queries';
 import { ReceiptRow } from './receipts/ReceiptRow';
 import { DraftLink } from './report-form/DraftLink';
 import { PaymentReportsRow } from './reports/PaymentReportsRow';
+
+const TABS = ['invoices', 'receipts'] as const;
 
 function InvoiceList({ header }: { header: ReactNode }) {
   const { t } = useTranslation();
@@ -49,8 +51,8 @@ export function BillsScreen() {
   const { t } = useTranslation();
   const home = useHome();
   const { updatedAt } = useOpenInvoices(home);
-  const [tab, setTab] = useState<'invoices' | 'receipts'>('invoices');
-  const List = tab === 'invoices' ? InvoiceList : ReceiptList;
+  const { selectedTab, selectTab } = useTabParameter(TABS);
+  const List = selectedTab === 'invoices' ? InvoiceList : ReceiptList;
 
   const header = (
     <>
@@ -64,16 +66,13 @@ export function BillsScreen() {
           icon="bar-chart-outline"
           title={t('bills.history.title')}
           subtitle={t('bills.history.linkHint')}
-          onPress={() => router.push('/fee-history')}
+          onPress={() => router.navigate('/fee-history')}
         />
       </RowCard>
       <SegmentedTabs
-        options={[
-          { value: 'invoices', label: t('bills.invoices.tab') },
-          { value: 'receipts', label: t('bills.receipts.tab') },
-        ]}
-        selectedValue={tab}
-        onSelect={setTab}
+        options={TABS.map((tab) => ({ value: tab, label: t(`bills.${tab}.tab`) }))}
+        selectedValue={selectedTab}
+        onSelect={selectTab}
       />
     </>
   );

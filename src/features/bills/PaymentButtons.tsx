@@ -21,7 +21,7 @@ export function PaymentButtons({ invoiceId, isCompact }: { invoiceId?: string; i
           label={t('pay.title')}
           isCompact={isCompact}
           isDisabled={!isOnline}
-          onPress={() => router.push({ pathname: '/pay', params })}
+          onPress={() => router.navigate({ pathname: '/pay', params })}
         />
       )}
       <Button
@@ -29,7 +29,7 @@ export function PaymentButtons({ invoiceId, isCompact }: { invoiceId?: string; i
         label={t('bills.reportPayment')}
         isCompact={isCompact}
         isDisabled={!isOnline}
-        onPress={() => router.push({ pathname: '/report-payment', params })}
+        onPress={() => router.navigate({ pathname: '/report-payment', params })}
       />
     </ButtonRow>
   );

@@ -1,5 +1,14 @@
 import { addMonths, formatPeriod, getBangkokTime, getDateKey } from '@chaikha/domain';
-import { createDocuments, createResidentWithHome, office, reportPayment, updateDocument } from '@tests/support';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  createDocuments,
+  createResidentWithHome,
+  office,
+  reportPayment,
+  updateDocument,
+  type ResidentWithHome,
+} from '@tests/support';
 import {
   allowConsoleMessage,
   getDeliveredCount,
@@ -10,7 +19,6 @@ import {
   setAppState,
   setPhoneClock,
 } from '@tests/support/phone';
-import { screen, waitFor } from '@testing-library/react-native';
 
 const CURRENT_PERIOD = getDateKey(Date.now()).slice(0, 7);
 
@@ -72,7 +80,7 @@ describe('balance', () => {
 });
 
 describe('with 45 paid invoices', () => {
-  let resident: Awaited<ReturnType<typeof createResidentWithHome>>;
+  let resident: ResidentWithHome;
 
   beforeAll(async () => {
     resident = await createResidentWithHome();

@@ -17,6 +17,7 @@ import {
   launchAs,
   openLink,
   pressControl,
+  pressHardwareBack,
   scrollListTo,
   setPhoneClock,
   waitForAbsence,
@@ -179,6 +180,18 @@ describe('a transport fault while booking', () => {
     expect(await listBookings()).toHaveLength(1);
   });
 
+  test('a failure after the resident has left the page is shown where they are', async () => {
+    const { resident } = await createCourt();
+    await openCourt(resident);
+    injectFault('createBooking', 'hang');
+    await requestSlot('19:00');
+
+    await pressControl('Back');
+
+    expect(await screen.findByText(/taking too long/, {}, { timeout: 60_000 })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /My Bookings/ })).toBeOnTheScreen();
+  });
+
   test('drop_response ends as one booking, shown as a success', async () => {
     const { resident, listBookings } = await createCourt();
     const phone = await openCourt(resident);
@@ -204,6 +217,21 @@ describe('a booking', () => {
 
     expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
     expect(await getDocument(`bookings/${booking.id}`)).toMatchObject({ status: 'cancelled' });
+  });
+
+  test('keeps its dialog open while the cancellation is in flight', async () => {
+    const { resident, createBooking } = await createCourt();
+    await createBooking(getTime('19:00'));
+    await launchAs(resident);
+    await pressControl(/Tennis court/);
+    await pressControl('Cancel booking');
+    injectFault('cancelBooking', 'hang');
+    await pressControl('Yes, cancel');
+    await screen.findByRole('button', { name: 'Yes, cancel', busy: true });
+
+    pressHardwareBack();
+
+    expect(screen.getByRole('button', { name: /^Keep/ })).toBeDisabled();
   });
 
   test('offers no Cancel to a housemate', async () => {

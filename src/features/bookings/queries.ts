@@ -63,13 +63,13 @@ function useMountTime(): Date {
 }
 
 /** The unit's pending and approved bookings at one facility. Some may have ended since the listener started. */
-export function useHeldBookings(facilityId: string) {
+export function useActiveBookings(facilityId: string) {
   const { unitId } = useHome();
   const mountTime = useMountTime();
   return useLiveQuery({
     scopeId: unitId,
     path: 'bookings',
-    name: `held:${facilityId}`,
+    name: `active:${facilityId}`,
     filters: [
       ['unitId', '==', unitId],
       ['facilityId', '==', facilityId],

@@ -1,25 +1,15 @@
 import { getReadMarkerId, type Message, messageSchema, readMarkerSchema } from '@chaikha/domain';
 import { useQuery } from '@tanstack/react-query';
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
-import { collection, getCount, getFirestore, limit, orderBy, query, where } from 'firebase/firestore/lite';
 import { useEffect } from 'react';
 
-import {
-  type Api,
-  applyTimeout,
-  getCacheKey,
-  type ListDefinition,
-  type QueryResult,
-  useApi,
-  useLiveDocument,
-  useLiveQuery,
-} from '@/api';
+import { getCacheKey, type ListDefinition, type QueryResult, useApi, useLiveDocument, useLiveQuery } from '@/api';
 import { BADGE_QUERY_LIMIT } from '@/components';
 import { useHome, useIsScreenVisible, useSession } from '@/session';
 
 import { type Chat, getOfficeChat } from './chats';
 
-const END_OF_TIME = Date.UTC(9999, 0);
+const MAX_TIMESTAMP = Date.UTC(9999, 0);
 
 /** Until the read marker is known, no message is newer than the result, so none is read or counted in vain. */
 function useLastReadTime(chat: Chat): number {
@@ -31,23 +21,12 @@ function useLastReadTime(chat: Chat): number {
     schema: readMarkerSchema,
     isPersisted: true,
   }).data;
-  return marker === undefined ? END_OF_TIME : (marker?.lastReadAt ?? 0);
-}
-
-/** The server bills a count as one read, where a listener would deliver every unread message. */
-async function countMessages(api: Api, { path, filters }: ListDefinition<Message>): Promise<number> {
-  const messages = query(
-    collection(getFirestore(api.firestore.app), path),
-    ...filters.map((filter) => where(...filter)),
-    orderBy('createdAt', 'desc'),
-    limit(BADGE_QUERY_LIMIT),
-  );
-  return (await applyTimeout(getCount(messages))).data().count;
+  return marker === undefined ? MAX_TIMESTAMP : (marker?.lastReadAt ?? 0);
 }
 
 /** The selected home's unread office messages, up to `BADGE_QUERY_LIMIT`. */
 export function useOfficeChatUnreadCount(): number {
-  const api = useApi();
+  const { restClient } = useApi();
   const chat = getOfficeChat(useHome());
   const lastReadAt = useLastReadTime(chat);
   const definition: ListDefinition<Message> = {
@@ -68,9 +47,10 @@ export function useOfficeChatUnreadCount(): number {
   // The cached result can be that of an earlier marker.
   const newestUnreadId = messages?.find(({ createdAt }) => createdAt > lastReadAt)?.id;
 
-  const { data: counted, refetch } = useQuery({
+  // The server bills a count as one read, where a listener would deliver every unread message.
+  const { data: countResult, refetch } = useQuery({
     queryKey: getCacheKey({ ...definition, name: 'unreadCount' }),
-    queryFn: async () => ({ lastReadAt, count: await countMessages(api, definition) }),
+    queryFn: async () => ({ lastReadAt, count: await restClient.countDocuments(definition, BADGE_QUERY_LIMIT) }),
     enabled: false,
     // `refetch` replaces a request in flight only when the query has data.
     initialData: { lastReadAt, count: 1 },
@@ -80,7 +60,7 @@ export function useOfficeChatUnreadCount(): number {
   }, [isLive, newestUnreadId, refetch]);
 
   if (!newestUnreadId) return 0;
-  return counted.lastReadAt === lastReadAt ? counted.count : 1;
+  return countResult.lastReadAt === lastReadAt ? countResult.count : 1;
 }
 
 /** Moves the read marker of `chat` while the resident can see an unread office message in `messages`. */

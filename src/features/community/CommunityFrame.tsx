@@ -1,19 +1,22 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SegmentedTabs, TabScreen } from '@/components';
+import { SegmentedTabs, TabScreen, useTabParameter } from '@/components';
 import { spacing } from '@/theme';
 
+export function useCommunityTab() {
+  return useTabParameter(['feed', 'room']);
+}
+
 interface CommunityFrameProps {
-  tab: 'room' | 'feed';
   updatedAt: number | undefined;
   children: ReactNode;
 }
 
-export function CommunityFrame({ tab, updatedAt, children }: CommunityFrameProps) {
+export function CommunityFrame({ updatedAt, children }: CommunityFrameProps) {
   const { t } = useTranslation();
+  const { selectedTab, selectTab } = useCommunityTab();
   return (
     <TabScreen title={t('common.tabs.community')} updatedAt={updatedAt}>
       <View style={styles.tabs}>
@@ -22,8 +25,8 @@ export function CommunityFrame({ tab, updatedAt, children }: CommunityFrameProps
             { value: 'room', label: t('community.tabs.room') },
             { value: 'feed', label: t('community.tabs.feed') },
           ]}
-          selectedValue={tab}
-          onSelect={(selectedTab) => router.setParams({ tab: selectedTab })}
+          selectedValue={selectedTab}
+          onSelect={selectTab}
         />
       </View>
       {children}

@@ -1,12 +1,11 @@
-import { useLocalSearchParams } from 'expo-router';
-
 import { useHome } from '@/session';
 
+import { useCommunityTab } from './CommunityFrame';
 import { FeedTab } from './FeedTab';
 import { RoomTab } from './RoomTab';
 
 export function CommunityScreen() {
-  const { tab } = useLocalSearchParams();
+  const { selectedTab } = useCommunityTab();
   const { projectId } = useHome();
-  return tab === 'room' ? <RoomTab key={projectId} /> : <FeedTab key={projectId} />;
+  return selectedTab === 'room' ? <RoomTab key={projectId} /> : <FeedTab key={projectId} />;
 }

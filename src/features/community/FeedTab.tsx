@@ -15,7 +15,7 @@ import { PostSkeleton } from './PostSkeleton';
 import { usePosts } from './queries';
 
 function openPost({ id: postId }: Post) {
-  router.push({ pathname: '/posts/[postId]', params: { postId } });
+  router.navigate({ pathname: '/posts/[postId]', params: { postId } });
 }
 
 export function FeedTab() {
@@ -26,7 +26,7 @@ export function FeedTab() {
   const [selectedPost, setSelectedPost] = useState<Post | null>(null);
 
   return (
-    <CommunityFrame tab="feed" updatedAt={query.updatedAt}>
+    <CommunityFrame updatedAt={query.updatedAt}>
       <QueryList
         // Other people's posts leave the list where it is; the resident's own starts it again from the top.
         key={publishedPostId}
@@ -45,7 +45,7 @@ export function FeedTab() {
         icon="create-outline"
         label={t('community.newPost.title')}
         isDisabled={!isOnline}
-        onPress={() => router.push('/new-post')}
+        onPress={() => router.navigate('/new-post')}
         style={[styles.newPostButton, isOnline && styles.raised]}
       />
       {selectedPost && <ContentActions type="post" content={selectedPost} onDismiss={() => setSelectedPost(null)} />}

@@ -15,7 +15,7 @@ export function RoomTab() {
   const query = useUnblockedContent(useMessages(chat));
 
   return (
-    <CommunityFrame tab="room" updatedAt={query.updatedAt}>
+    <CommunityFrame updatedAt={query.updatedAt}>
       <ChatThread
         chat={chat}
         query={query}

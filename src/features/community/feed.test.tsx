@@ -61,12 +61,12 @@ describe('posting', () => {
 
   test('a dropped request shows an error and keeps the text, and a retry posts once', async () => {
     const { listPosts } = await writePost('Free boxes');
-    const liftFault = injectFault(':commit', 'drop_request', Infinity);
+    const removeFault = injectFault(':commit', 'drop_request', Infinity);
 
     await pressControl('Post');
     await screen.findByText(/couldn’t reach the server/);
     expect(screen.getByLabelText('Your post')).toHaveDisplayValue('Free boxes');
-    liftFault();
+    removeFault();
     await pressControl('Post');
 
     await screen.findByText('Your post is up');

@@ -43,7 +43,7 @@ export function DashboardScreen() {
           icon="call"
           variant="onHeader"
           accessibilityLabel={t('dashboard.emergencyContacts')}
-          onPress={() => router.push({ pathname: '/news', params: { tab: 'contacts' } })}
+          onPress={() => router.navigate({ pathname: '/news', params: { tab: 'contacts' } })}
         />
         {inboxBell}
       </View>

@@ -23,7 +23,7 @@ function Shortcut({ icon, label, href, unreadCount = 0 }: ShortcutProps) {
   return (
     <Touchable
       aria-label={unreadCount > 0 ? t('dashboard.unread', { label, badge: formatBadgeCount(unreadCount) }) : label}
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
       style={[styles.shortcut, { flexBasis }]}
     >
       <IconTile icon={icon} size={TILE_SIZE} />

@@ -38,7 +38,7 @@ export function HomeSwitcher({ variant, HomeSummary }: HomeSwitcherProps) {
 
   function addHome() {
     setIsOpen(false);
-    router.push('/join-home');
+    router.navigate('/join-home');
   }
 
   return (

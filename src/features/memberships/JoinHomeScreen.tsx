@@ -57,7 +57,7 @@ export function JoinHomeScreen() {
       icon="person-outline"
       variant="onHeader"
       accessibilityLabel={t('memberships.join.account')}
-      onPress={() => router.push('/account')}
+      onPress={() => router.navigate('/account')}
     />
   );
   const footer = (
@@ -66,7 +66,7 @@ export function JoinHomeScreen() {
         label={t('memberships.join.submit')}
         isLoading={form.isSubmitting}
         isDisabled={!isOnline}
-        onPress={form.submit}
+        onPress={form.submitCode}
       />
       <Button variant="text" label={t('memberships.join.noCode')} onPress={() => setIsHelpVisible(true)} />
     </>
@@ -87,7 +87,7 @@ export function JoinHomeScreen() {
           length={INVITE_CODE_LENGTH}
           value={form.code}
           onChangeText={form.changeCode}
-          onSubmitEditing={form.submit}
+          onSubmitEditing={form.submitCode}
           isInvalid={form.error !== null && !isTransientError(form.error)}
           keyboardType={LATIN_KEYBOARD}
           autoComplete="off"

@@ -2,15 +2,8 @@ import { DAY_MS } from '@chaikha/domain';
 import { screen } from '@testing-library/react-native';
 
 import { createEstate, createId, createResidentWithHome, listDocuments, office, signInResident } from '@tests/support';
-import {
-  createPhone,
-  injectFault,
-  launchAs,
-  openLink,
-  pressControl,
-  requestedUrls,
-  typeInto,
-} from '@tests/support/phone';
+import { createPhone, injectFault, launchAs, openLink, pressControl, requestedUrls } from '@tests/support/phone';
+import { submitInviteCode } from '@tests/support/phone/flows';
 
 const HOME_SWITCHER = /Switch home: .*A-1203/;
 
@@ -27,11 +20,6 @@ async function openJoinHome(launchUrl?: string) {
   return resident;
 }
 
-async function submitCode(text: string) {
-  await typeInto('Invitation code', text);
-  await pressControl('Join home');
-}
-
 describe('typing a code', () => {
   test('accepts lower case, a dash, spaces, a line break and Thai digits', async () => {
     const code = await issueCode();
@@ -40,7 +28,7 @@ describe('typing a code', () => {
       .replace(/\d/g, (digit) => '๐๑๒๓๔๕๖๗๘๙'[digit]);
     await openJoinHome();
 
-    await submitCode(typedCode);
+    await submitInviteCode(typedCode);
 
     expect(await screen.findByRole('button', { name: HOME_SWITCHER })).toBeOnTheScreen();
   });
@@ -50,7 +38,7 @@ describe('typing a code', () => {
     async (text) => {
       await openJoinHome();
 
-      await submitCode(text);
+      await submitInviteCode(text);
 
       expect(await screen.findByText('A code has 8 letters and digits')).toBeOnTheScreen();
       expect(requestedUrls.filter((url) => url.includes('redeemInviteCode'))).toEqual([]);
@@ -66,7 +54,7 @@ describe('a refusal', () => {
   ])('shows "%s" with what to do next', async (title, nextStep, getCode) => {
     await openJoinHome();
 
-    await submitCode(await getCode());
+    await submitInviteCode(await getCode());
 
     expect(await screen.findByText(title)).toBeOnTheScreen();
     expect(screen.getByText(nextStep)).toBeOnTheScreen();
@@ -78,7 +66,7 @@ describe('a refusal', () => {
       await expect(resident.redeemInviteCode({ inviteCode: 'NOTACODE', requestId: createId() })).rejects.toBeDefined();
     }
 
-    await submitCode(await issueCode());
+    await submitInviteCode(await issueCode());
 
     expect(await screen.findByText(/Try again in 1[45] minutes/)).toBeOnTheScreen();
   });
@@ -91,7 +79,7 @@ describe('a network fault', () => {
   ])('%s keeps the code, and a second try joins once', async (fault, message) => {
     const resident = await openJoinHome();
     injectFault('redeemInviteCode', fault);
-    await submitCode(await issueCode());
+    await submitInviteCode(await issueCode());
 
     await screen.findByText(message, {}, { timeout: 60_000 });
     await pressControl('Join home');
@@ -104,7 +92,7 @@ describe('a network fault', () => {
     await openJoinHome();
     injectFault('redeemInviteCode', 'drop_response');
 
-    await submitCode(await issueCode());
+    await submitInviteCode(await issueCode());
 
     expect(await screen.findByRole('button', { name: HOME_SWITCHER })).toBeOnTheScreen();
   });

@@ -5,16 +5,16 @@ import { injectFault, launchAs, pressControl, pressHardwareBack, waitForAbsence 
 
 async function createResidentWithTwoHomes() {
   const resident = await createResidentWithHome();
-  const village = await createEstate({ name: 'Baan Lamduan', unitLabel: '88/14' });
-  await joinHome(resident, village.unitId, { role: 'tenant' });
+  const secondHome = await createEstate({ name: 'Baan Lamduan', unitLabel: '88/14' });
+  await joinHome(resident, secondHome.unitId, { role: 'tenant' });
   await office.issueInvoice({ unitId: resident.unitId, total: 1500 });
-  await office.issueInvoice({ unitId: village.unitId, total: 820 });
-  return { ...resident, village };
+  await office.issueInvoice({ unitId: secondHome.unitId, total: 820 });
+  return { ...resident, secondHome };
 }
 
 test('each row shows that home’s balance and waiting packages', async () => {
   const resident = await createResidentWithTwoHomes();
-  await office.logPackage({ unitId: resident.village.unitId });
+  await office.logPackage({ unitId: resident.secondHome.unitId });
   await launchAs(resident);
 
   await pressControl(/Switch home/);
@@ -27,14 +27,14 @@ test('each row shows that home’s balance and waiting packages', async () => {
 test('the old home’s balance never shows under the new name while the new one is loading', async () => {
   await launchAs(await createResidentWithTwoHomes());
   await screen.findByText('฿1,500.00');
-  const liftFault = injectFault('/Listen/channel', 'drop_request', Infinity);
+  const removeFault = injectFault('/Listen/channel', 'drop_request', Infinity);
 
   await pressControl(/Switch home/);
   await pressControl(/Baan Lamduan/, 'radio');
 
   await screen.findByRole('button', { name: 'Switch home: Baan Lamduan · 88/14' });
   expect(screen.queryByText('฿1,500.00')).toBeNull();
-  liftFault();
+  removeFault();
   expect(await screen.findByText('฿820.00')).toBeOnTheScreen();
 });
 

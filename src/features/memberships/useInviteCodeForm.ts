@@ -34,7 +34,7 @@ export function useInviteCodeForm() {
     redemption.reset();
   }
 
-  function submit() {
+  function submitCode() {
     const isWellFormed = inviteCodeInputSchema.safeParse(code).success;
     setIsMalformed(!isWellFormed);
     if (isWellFormed && !isSubmitting) redemption.mutate(code);
@@ -44,7 +44,7 @@ export function useInviteCodeForm() {
   return {
     code,
     changeCode,
-    submit,
+    submitCode,
     isSubmitting,
     error: isMalformed ? new AppError('invite_code_malformed') : serverError,
     submittedAt: redemption.submittedAt,

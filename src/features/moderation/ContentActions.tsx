@@ -2,15 +2,16 @@ import type { ContentType } from '@chaikha/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '@/api';
-import { AppText, ConfirmationDialog, ListRow, RowCard, Sheet, useToast } from '@/components';
+import { useApi, useIsOnline } from '@/api';
+import { AppText, ConfirmationDialog, ListRow, RequestDialog, RowCard, Sheet, useToast } from '@/components';
 import { useServices } from '@/services';
 import { useSession } from '@/session';
 import { blockChangeQueued, useClientDispatch } from '@/store';
 
 import { type Content, isFromOffice, useAuthorName } from './content';
-import { DeleteContentDialog } from './DeleteContentDialog';
 import { ReportSheet } from './ReportSheet';
+
+const COLLECTION_BY_TYPE = { post: 'posts', comment: 'comments' };
 
 interface ContentActionsProps {
   type: ContentType;
@@ -26,6 +27,7 @@ interface ContentActionsProps {
 export function ContentActions({ type, content, isPrivate = false, onRemoved, onDismiss }: ContentActionsProps) {
   const { t } = useTranslation();
   const { system } = useServices();
+  const { restClient } = useApi();
   const { userId } = useSession();
   const { showSuccess, showError } = useToast();
   const dispatch = useClientDispatch();
@@ -51,7 +53,18 @@ export function ContentActions({ type, content, isPrivate = false, onRemoved, on
   if (step === 'report') return <ReportSheet targetType={type} targetId={content.id} onDismiss={onDismiss} />;
 
   if (step === 'delete' && type !== 'message') {
-    return <DeleteContentDialog type={type} contentId={content.id} onDeleted={finishRemoval} onDismiss={onDismiss} />;
+    return (
+      <RequestDialog
+        icon="trash-outline"
+        title={t(`moderation.delete.${type}.title`)}
+        message={t(`moderation.delete.${type}.message`)}
+        confirmLabel={t('moderation.delete.confirm')}
+        successMessage={t(`moderation.delete.${type}.done`)}
+        sendRequest={() => restClient.deleteDocument(`${COLLECTION_BY_TYPE[type]}/${content.id}`)}
+        onDone={finishRemoval}
+        onDismiss={onDismiss}
+      />
+    );
   }
 
   if (step === 'block' && blockedId) {

@@ -1,13 +1,10 @@
 import { type ContentType, getContentReportId } from '@chaikha/domain';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApi, useIsOnline } from '@/api';
-import { AppText, Button, ChoiceRow, ErrorNotice, RowCard, Sheet, useToast } from '@/components';
+import { AppText, Button, ChoiceRow, ErrorNotice, RowCard, Sheet, useSubmission } from '@/components';
 import { useHome, useSession } from '@/session';
-
-import { createDocumentOnce } from './content-writes';
 
 const REASONS = ['spam', 'harassment', 'explicit', 'privacy', 'scam', 'other'] as const;
 
@@ -19,18 +16,18 @@ interface ReportSheetProps {
 
 export function ReportSheet({ targetType, targetId, onDismiss }: ReportSheetProps) {
   const { t } = useTranslation();
-  const api = useApi();
+  const { restClient } = useApi();
   const { userId: reporterId } = useSession();
   const { projectId } = useHome();
-  const { showSuccess } = useToast();
   const isOnline = useIsOnline();
   // The office reads the reason as text, so the report stores its label.
   const [reason, setReason] = useState<string>();
 
   const path = `contentReports/${getContentReportId(targetType, targetId, reporterId)}`;
-  const mutation = useMutation({
-    mutationFn: () => createDocumentOnce(api, path, { targetType, targetId, reporterId, projectId, reason }),
-    onSuccess: () => showSuccess(t('moderation.report.done')),
+  const submission = useSubmission({
+    sendRequest: () => restClient.createDocumentOnce(path, { targetType, targetId, reporterId, projectId, reason }),
+    successMessage: t('moderation.report.done'),
+    onDone: onDismiss,
   });
 
   return (
@@ -47,12 +44,12 @@ export function ReportSheet({ targetType, targetId, onDismiss }: ReportSheetProp
           />
         ))}
       </RowCard>
-      <ErrorNotice error={mutation.error} />
+      <ErrorNotice error={submission.error} />
       <Button
         label={t('moderation.report.submit')}
-        isLoading={mutation.isPending}
+        isLoading={submission.isBusy}
         isDisabled={!reason || !isOnline}
-        onPress={() => mutation.mutate(undefined, { onSuccess: onDismiss })}
+        onPress={submission.submit}
       />
     </Sheet>
   );

@@ -20,7 +20,9 @@ export function AnnouncementRow({ announcement, hasExcerpt = false }: Announceme
       title={announcement.title}
       titleLineCount={2}
       subtitle={formatDay(announcement.publishedAt)}
-      onPress={() => router.push({ pathname: '/news/[announcementId]', params: { announcementId: announcement.id } })}
+      onPress={() =>
+        router.navigate({ pathname: '/news/[announcementId]', params: { announcementId: announcement.id } })
+      }
     >
       {hasExcerpt && excerpt ? (
         <AppText variant="caption" numberOfLines={2}>

@@ -57,7 +57,7 @@ export function LatestAnnouncements() {
     <>
       <SectionTitle
         title={t('news.tabs.announcements')}
-        action={{ label: t('common.seeAll'), onPress: () => router.push('/news') }}
+        action={{ label: t('common.seeAll'), onPress: () => router.navigate('/news') }}
       />
       <AnnouncementsCard />
     </>

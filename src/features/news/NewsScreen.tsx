@@ -1,9 +1,16 @@
 import type { Announcement } from '@chaikha/domain';
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryList, QueryPlaceholder, ScrollContent, SegmentedTabs, SkeletonRows, StaleDataNotice } from '@/components';
+import {
+  QueryList,
+  QueryPlaceholder,
+  ScrollContent,
+  SegmentedTabs,
+  SkeletonRows,
+  StaleDataNotice,
+  useTabParameter,
+} from '@/components';
 import { HomeDetailScreen, useHome, useProject } from '@/session';
 
 import { AnnouncementRow } from './AnnouncementRow';
@@ -52,14 +59,13 @@ function ContactsTab({ header }: { header: ReactNode }) {
 
 export function NewsScreen() {
   const { t } = useTranslation();
-  const params = useLocalSearchParams<{ tab?: string }>();
-  const selectedTab = TABS.find((tab) => tab === params.tab) ?? 'announcements';
+  const { selectedTab, selectTab } = useTabParameter(TABS);
 
   const header = (
     <SegmentedTabs
       options={TABS.map((tab) => ({ value: tab, label: t(`news.tabs.${tab}`) }))}
       selectedValue={selectedTab}
-      onSelect={(tab) => router.setParams({ tab })}
+      onSelect={selectTab}
     />
   );
 

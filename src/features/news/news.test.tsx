@@ -2,12 +2,12 @@ import { MINUTE_MS } from '@chaikha/domain';
 import { screen } from '@testing-library/react-native';
 
 import { PAGE_SIZE } from '@/api';
-import { createDocuments, createEstate, createResidentWithHome, office } from '@tests/support';
+import { createDocuments, createEstate, createResidentWithHome, office, type ResidentWithHome } from '@tests/support';
 import { getDeliveredCount, launchAs, openLink, pressControl } from '@tests/support/phone';
 
 describe('announcements', () => {
   const REGULATION_BODY = '1. No <b>drilling</b> & no {{noise}}.\n\n2. งดใช้เสียงหลัง 22:00 น.';
-  let resident: Awaited<ReturnType<typeof createResidentWithHome>>;
+  let resident: ResidentWithHome;
 
   beforeAll(async () => {
     resident = await createResidentWithHome();
@@ -72,7 +72,7 @@ describe('announcements', () => {
 });
 
 describe('emergency contacts', () => {
-  let resident: Awaited<ReturnType<typeof createResidentWithHome>>;
+  let resident: ResidentWithHome;
 
   beforeAll(async () => {
     const { unitId } = await createEstate({

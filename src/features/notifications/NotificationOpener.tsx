@@ -3,7 +3,7 @@ import { router, useSegments } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmationDialog } from '@/components';
+import { cancelledNavigationCount, ConfirmationDialog } from '@/components';
 import { useHome, useIsLocked, useSession } from '@/session';
 import { homeSelected, useClientDispatch } from '@/store';
 
@@ -31,6 +31,7 @@ function TargetNavigation(props: { notification: PushPayload; home: Membership; 
 
   // The switch waits until the other home's screens have closed, because an edited form asks before it closes.
   useEffect(() => (canOpen ? openTarget() : router.dismissTo('/')), [canOpen, notification.id]);
+  useEffect(() => cancelledNavigationCount.subscribe(onDone), [onDone]);
 
   return null;
 }

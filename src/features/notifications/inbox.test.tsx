@@ -10,7 +10,15 @@ import {
   waitForDocument,
 } from '@tests/support';
 import { buildNotification, storeNotifications } from '@tests/support/notifications';
-import { createPhone, getDeliveredCount, launchAs, openLink, pressControl, setAppState } from '@tests/support/phone';
+import {
+  createPhone,
+  getDeliveredCount,
+  launchAs,
+  openLink,
+  pressControl,
+  setAppState,
+  waitForAbsence,
+} from '@tests/support/phone';
 
 function storeUnreadNotifications(resident: ResidentWithHome, count: number) {
   return storeNotifications(
@@ -141,6 +149,6 @@ describe('the preferences', () => {
     setAppState('active');
 
     expect(phone.system.openSettings).toHaveBeenCalled();
-    await waitFor(() => expect(screen.queryByText('Phone alerts are off')).toBeNull());
+    await waitForAbsence('Phone alerts are off');
   });
 });

@@ -59,6 +59,22 @@ describe('a tap', () => {
     expect(await findPackageScreen()).toBeOnTheScreen();
   });
 
+  test('is dropped when the resident keeps editing', async () => {
+    const resident = await createResidentWithHome();
+    await office.issueInvoice({ unitId: resident.unitId, isImported: true });
+    const payload = await createSecondHomePush(resident);
+    const phone = await launchAs(resident);
+    await openLink('chaikha://report-payment');
+    await typeInto(/amount/i, '700');
+    await phone.push.tap(payload);
+
+    await pressControl('Keep editing');
+    await pressControl('Back');
+    await pressControl('Discard');
+
+    expect(await screen.findByRole('button', { name: `Switch home: ${FIRST_HOME_NAME}` })).toBeOnTheScreen();
+  });
+
   test('opens the item from a cold start', async () => {
     const resident = await createResidentWithHome();
     const payload = await createSecondHomePush(resident);

@@ -23,7 +23,7 @@ export function PackageCard({ parcel }: { parcel: Package }) {
   return (
     <RowCard>
       <View style={styles.row}>
-        <Touchable onPress={() => router.push({ pathname: '/packages/[packageId]', params })} style={styles.link}>
+        <Touchable onPress={() => router.navigate({ pathname: '/packages/[packageId]', params })} style={styles.link}>
           <View style={styles.summary}>
             <PackageSummary parcel={parcel} photoSize={isWaiting && isWideScreen ? 80 : 60}>
               {isWaiting && (
@@ -38,7 +38,7 @@ export function PackageCard({ parcel }: { parcel: Package }) {
         {isWaiting && (
           <Touchable
             aria-label={t('packages.showQrFor', { carrier: formatCarrier(parcel) })}
-            onPress={() => router.push({ pathname: '/pickup/[packageId]', params })}
+            onPress={() => router.navigate({ pathname: '/pickup/[packageId]', params })}
             style={styles.qrButton}
           >
             <IconTile icon="qr-code-outline" />

@@ -51,7 +51,7 @@ export function PackageScreen() {
     <Button
       icon="qr-code-outline"
       label={t('packages.showQr')}
-      onPress={() => router.push({ pathname: '/pickup/[packageId]', params: { packageId } })}
+      onPress={() => router.navigate({ pathname: '/pickup/[packageId]', params: { packageId } })}
     />
   );
 

@@ -1,8 +1,7 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryList, SegmentedTabs, SkeletonRows, TabScreen } from '@/components';
+import { QueryList, SegmentedTabs, SkeletonRows, TabScreen, useTabParameter } from '@/components';
 import { useHome } from '@/session';
 
 import { PackageCard } from './PackageCard';
@@ -51,9 +50,8 @@ export function PackagesScreen() {
   const { t } = useTranslation();
   const home = useHome();
   const { data: waitingPackages, updatedAt } = useWaitingPackages(home);
-  // A route parameter, so that Home's row opens Waiting whichever tab was last selected.
-  const tab = useLocalSearchParams<{ tab?: string }>().tab === 'collected' ? 'collected' : 'waiting';
-  const List = tab === 'waiting' ? WaitingList : CollectedList;
+  const { selectedTab, selectTab } = useTabParameter(['waiting', 'collected']);
+  const List = selectedTab === 'waiting' ? WaitingList : CollectedList;
   const waitingLabel = waitingPackages?.length
     ? t('packages.waitingTab', { count: waitingPackages.length })
     : t('packages.status.waiting');
@@ -64,8 +62,8 @@ export function PackagesScreen() {
         { value: 'waiting', label: waitingLabel },
         { value: 'collected', label: t('packages.status.collected') },
       ]}
-      selectedValue={tab}
-      onSelect={(selectedTab) => router.setParams({ tab: selectedTab })}
+      selectedValue={selectedTab}
+      onSelect={selectTab}
     />
   );
 

@@ -193,12 +193,12 @@ describe('Collected', () => {
   });
 
   test('reads one page', async () => {
-    const now = Date.now();
-    const resident = await createResidentWithHome({ moveInAt: now - DAY_MS });
+    const currentTime = Date.now();
+    const resident = await createResidentWithHome({ moveInAt: currentTime - DAY_MS });
     await createDocuments(
       'packages',
       Array.from({ length: PAGE_SIZE + 5 }, (_, index) =>
-        createCollectedPackage(resident.unitId, `Carrier ${index}`, now - index * MINUTE_MS),
+        createCollectedPackage(resident.unitId, `Carrier ${index}`, currentTime - index * MINUTE_MS),
       ),
     );
     await launchAs(resident);

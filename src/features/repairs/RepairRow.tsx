@@ -18,7 +18,7 @@ export function RepairRow({ repair }: { repair: RepairRequest }) {
       icon={ICON_BY_CATEGORY[repair.category]}
       title={repair.description}
       titleLineCount={1}
-      onPress={() => router.push({ pathname: '/repairs/[repairId]', params: { repairId: repair.id } })}
+      onPress={() => router.navigate({ pathname: '/repairs/[repairId]', params: { repairId: repair.id } })}
     >
       <RepairStatusLine
         status={repair.status}

@@ -15,7 +15,12 @@ function RepairList() {
   const query = useRepairs();
 
   const footer = (
-    <Button icon="add" label={t('repairs.request')} isDisabled={!isOnline} onPress={() => router.push('/new-repair')} />
+    <Button
+      icon="add"
+      label={t('repairs.request')}
+      isDisabled={!isOnline}
+      onPress={() => router.navigate('/new-repair')}
+    />
   );
 
   return (

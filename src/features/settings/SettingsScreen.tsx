@@ -31,19 +31,19 @@ export function SettingsScreen() {
             icon="home-outline"
             title={t('settings.homes.title')}
             subtitle={t('settings.homes.count', { count: memberships.length })}
-            onPress={() => router.push('/homes')}
+            onPress={() => router.navigate('/homes')}
           />
           <ListRow
             icon="notifications-outline"
             title={t('notifications.settings.title')}
             subtitle={t('settings.notificationsSummary')}
-            onPress={() => router.push('/notification-settings')}
+            onPress={() => router.navigate('/notification-settings')}
           />
           <ListRow
             icon="lock-closed-outline"
             title={t('lock.title')}
             subtitle={lockModeLabel}
-            onPress={() => router.push('/app-lock')}
+            onPress={() => router.navigate('/app-lock')}
           />
           <ListRow
             icon="phone-portrait-outline"
@@ -51,13 +51,13 @@ export function SettingsScreen() {
             subtitle={
               devices && t('settings.devices.count', { total: `${devices.length}${hasMoreDevices ? '+' : ''}` })
             }
-            onPress={() => router.push('/devices')}
+            onPress={() => router.navigate('/devices')}
           />
           <ListRow
             icon="ban-outline"
             title={t('moderation.blockedUsers.title')}
             subtitle={blocks && blockSummary}
-            onPress={() => router.push('/blocked-users')}
+            onPress={() => router.navigate('/blocked-users')}
           />
         </RowCard>
         <AccountSections />

@@ -1,5 +1,7 @@
 import { MINUTE_MS } from '@chaikha/domain';
 import { screen } from '@testing-library/react-native';
+
+import * as pendingScreenModule from '@/shell/SessionPendingScreen';
 import {
   createId,
   createResidentWithHome,
@@ -21,8 +23,6 @@ import {
   setPhoneClock,
   typeInto,
 } from '@tests/support/phone';
-
-import * as pendingScreenModule from '@/shell/SessionPendingScreen';
 
 async function confirmDeletion() {
   await screen.findByText('What stays');
@@ -168,11 +168,11 @@ describe('account deletion', () => {
   test('on another device takes this one to Welcome without an error screen in between', async () => {
     const resident = await createResidentWithHome();
     await launchAs(resident);
-    const errorScreen = jest.spyOn(pendingScreenModule, 'SessionPendingScreen');
+    const errorScreenSpy = jest.spyOn(pendingScreenModule, 'SessionPendingScreen');
 
     await resident.deleteAccount({ shouldDeleteContent: false });
 
     expect(await screen.findByText(/This phone was signed out/)).toBeOnTheScreen();
-    expect(errorScreen).not.toHaveBeenCalled();
+    expect(errorScreenSpy).not.toHaveBeenCalled();
   });
 });

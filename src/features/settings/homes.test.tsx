@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+
 import { createEstate, createResidentWithHome, getDocument, joinHome, office } from '@tests/support';
 import { injectFault, launchAs, openLink, type Phone, pressControl, typeInto } from '@tests/support/phone';
 

@@ -24,7 +24,7 @@ export function VehicleVisitCard({ visit }: { visit: VehicleVisit }) {
   return (
     <RowCard>
       <Touchable
-        onPress={() => router.push({ pathname: '/vehicles/[visitId]', params: { visitId: visit.id } })}
+        onPress={() => router.navigate({ pathname: '/vehicles/[visitId]', params: { visitId: visit.id } })}
         style={styles.row}
       >
         <View style={styles.plate}>

@@ -22,12 +22,12 @@ export function HeroBalanceCard() {
     if (query.error) return { label: t('common.retry'), onPress: query.retry };
     const isAccountLoading = account.data === undefined && !account.error && isOnline;
     if (!query.data?.payableInvoices.length || isAccountLoading) return null;
-    if (account.data) return { label: t('pay.title'), isDisabled: !isOnline, onPress: () => router.push('/pay') };
+    if (account.data) return { label: t('pay.title'), isDisabled: !isOnline, onPress: () => router.navigate('/pay') };
     return {
       label: t('bills.reportPaymentShort'),
       accessibilityLabel: t('bills.reportPayment'),
       isDisabled: !isOnline,
-      onPress: () => router.push('/report-payment'),
+      onPress: () => router.navigate('/report-payment'),
     };
   }
   const action = getAction();

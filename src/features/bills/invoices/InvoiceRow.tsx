@@ -24,7 +24,7 @@ export function InvoiceRow({ invoice }: { invoice: Invoice }) {
           <InvoiceStatusChip invoice={invoice} />
         </AmountColumn>
       }
-      onPress={() => router.push({ pathname: '/invoices/[invoiceId]', params: { invoiceId: invoice.id } })}
+      onPress={() => router.navigate({ pathname: '/invoices/[invoiceId]', params: { invoiceId: invoice.id } })}
     />
   );
 }

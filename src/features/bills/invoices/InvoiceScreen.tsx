@@ -41,7 +41,7 @@ function InvoiceDetails({ invoice }: { invoice: Invoice }) {
             title={t('bills.invoice.pendingTitle')}
             subtitle={t('bills.invoice.pendingMessage')}
             onPress={() =>
-              router.push({ pathname: '/payment-reports/[reportId]', params: { reportId: activeReportId } })
+              router.navigate({ pathname: '/payment-reports/[reportId]', params: { reportId: activeReportId } })
             }
           />
         </RowCard>

@@ -88,7 +88,7 @@ function HomePayScreen() {
           icon="business-outline"
           title={t('pay.noAccountTitle')}
           message={t('pay.noAccountMessage')}
-          action={{ label: t('paymentReports.detail.askOffice'), onPress: () => router.push('/office-chat') }}
+          action={{ label: t('paymentReports.detail.askOffice'), onPress: () => router.navigate('/office-chat') }}
         />
       );
     }
@@ -106,7 +106,7 @@ function HomePayScreen() {
 
   function openReportForm() {
     const amount = formatAmount(selection?.exportedSatang ?? dueSatang);
-    router.push({ pathname: '/report-payment', params: { invoiceIds: invoiceIds.join(','), amount } });
+    router.navigate({ pathname: '/report-payment', params: { invoiceIds: invoiceIds.join(','), amount } });
   }
 
   const footer = !!details?.account && details.balance.payableInvoices.length > 0 && (

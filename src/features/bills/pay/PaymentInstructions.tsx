@@ -43,7 +43,7 @@ export function PaymentInstructions({ balance, rejections, account, payee, ...pr
         <Notice
           tone="warning"
           message={t('pay.qrUnavailable')}
-          action={{ label: t('paymentReports.detail.askOffice'), onPress: () => router.push('/office-chat') }}
+          action={{ label: t('paymentReports.detail.askOffice'), onPress: () => router.navigate('/office-chat') }}
         />
       )}
       {rejections.map((rejection) => (

@@ -16,10 +16,10 @@ import { createPromptPayPayload, type PromptPayPayee } from './promptpay';
 const DISPLAY_SIZE = 232;
 /** Scanners need four modules of margin, and the shortest payload with an amount has 33 modules a side. */
 const QUIET_ZONE = Math.ceil((DISPLAY_SIZE * 4) / 33);
-const EXPORT_SIZE = { width: 720, height: 720 };
 
+/** At the screen's pixel density. On iOS a size option would enlarge the canvas, and leave the QR in its corner. */
 async function renderPng(svg: Svg | null): Promise<Uint8Array> {
-  const base64 = await applyTimeout(new Promise<string>((resolve) => svg?.toDataURL(resolve, EXPORT_SIZE)));
+  const base64 = await applyTimeout(new Promise<string>((resolve) => svg?.toDataURL(resolve)));
   return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
 }
 

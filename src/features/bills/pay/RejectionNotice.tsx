@@ -18,7 +18,7 @@ export function RejectionNotice({ report, invoices }: Rejection) {
       message={t('pay.rejectionMessage', { periods })}
       action={{
         label: t('paymentReports.detail.resubmit'),
-        onPress: () => router.push({ pathname: '/report-payment', params: { previousReportId: report.id } }),
+        onPress: () => router.navigate({ pathname: '/report-payment', params: { previousReportId: report.id } }),
       }}
     />
   );

@@ -1,4 +1,9 @@
 import { DAY_MS, type PaymentAccount } from '@chaikha/domain';
+import { screen, waitFor } from '@testing-library/react-native';
+import { anyId, billPayment } from 'promptparse/validate';
+import { NativeModules } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
 import {
   createDocuments,
   createEstate,
@@ -10,10 +15,7 @@ import {
   updateDocument,
 } from '@tests/support';
 import { getDeliveredCount, launchAs, pressControl } from '@tests/support/phone';
-import { screen, waitFor } from '@testing-library/react-native';
-import { anyId, billPayment } from 'promptparse/validate';
-import { NativeModules } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import { attachSlip } from '@tests/support/phone/flows';
 
 // The native module rasterises the QR. The browser test decodes a real picture.
 beforeEach(() => {
@@ -62,9 +64,7 @@ test('from Home, paying and reporting takes six taps and no typing', async () =>
   await pressControl('Save QR');
   await screen.findByText('QR saved to your gallery');
   await pressControl(/I’ve paid/);
-  await pressControl(/Attach slip/);
-  await pressControl('Choose from gallery');
-  await screen.findByText('Slip attached');
+  await attachSlip();
   await pressControl('Submit ฿1,742.50');
 
   await screen.findByText('Submitted');

@@ -9,7 +9,7 @@ import { AmountColumn } from '../AmountColumn';
 import { useReceipt } from '../queries';
 
 function openReceipt(receiptId: string) {
-  router.push({ pathname: '/receipts/[receiptId]', params: { receiptId } });
+  router.navigate({ pathname: '/receipts/[receiptId]', params: { receiptId } });
 }
 
 export function ReceiptRow({ receipt }: { receipt: Receipt }) {

@@ -16,7 +16,7 @@ export function DraftLink() {
         tone="warning"
         title={t('paymentReports.draft.title')}
         subtitle={t('paymentReports.draft.message')}
-        onPress={() => router.push('/report-payment')}
+        onPress={() => router.navigate('/report-payment')}
       />
     </RowCard>
   );

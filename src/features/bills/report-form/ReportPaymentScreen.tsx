@@ -1,4 +1,4 @@
-import { type Balance, type PaymentReport } from '@chaikha/domain';
+import type { Balance, PaymentReport } from '@chaikha/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,9 +30,7 @@ function PlaceholderScreen({ children }: { children: ReactNode }) {
 function PendingScreen({ query }: { query: QueryResult<unknown> }) {
   return (
     <PlaceholderScreen>
-      <QueryContent query={query} skeleton={<SkeletonRows />}>
-        {() => null}
-      </QueryContent>
+      <QueryContent query={query} skeleton={<SkeletonRows />} />
     </PlaceholderScreen>
   );
 }

@@ -1,4 +1,6 @@
 import { DAY_MS, getDateKey } from '@chaikha/domain';
+import { fireEvent, screen } from '@testing-library/react-native';
+
 import {
   createResidentWithHome,
   createSlipJpeg,
@@ -7,6 +9,7 @@ import {
   office,
   reportPayment,
   type ResidentWithHome,
+  waitForDocuments,
 } from '@tests/support';
 import {
   createPickedPhoto,
@@ -18,7 +21,7 @@ import {
   requestedUrls,
   typeInto,
 } from '@tests/support/phone';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { attachSlip } from '@tests/support/phone/flows';
 
 const AMOUNT_LABEL = 'Amount';
 
@@ -33,12 +36,6 @@ async function openForm(totals = [1500]) {
   await pressControl('Report payment');
   await screen.findByLabelText(AMOUNT_LABEL);
   return { resident, phone, invoiceIds: invoices.map(({ id }) => id) };
-}
-
-async function attachSlip() {
-  await pressControl(/Attach slip/);
-  await pressControl('Choose from gallery');
-  await screen.findByText('Slip attached');
 }
 
 async function waitForReports({ unitId }: ResidentWithHome) {
@@ -175,6 +172,20 @@ describe('transport faults', () => {
 
     expect(await waitForReports(resident)).toHaveLength(1);
   });
+});
+
+test('a screen opened during a submission stays open, and the report is confirmed on return', async () => {
+  const { resident } = await openForm();
+  await attachSlip();
+  await pressControl(/^Submit/);
+
+  await openLink('chaikha://vehicles');
+  await waitForDocuments('paymentReports', { unitId: resident.unitId });
+  await screen.findByText(/awaiting verification/, { includeHiddenElements: true });
+  expect(screen.getByText('No visitor vehicles yet')).toBeOnTheScreen();
+
+  await pressControl('Back');
+  expect(await waitForReports(resident)).toHaveLength(1);
 });
 
 describe('drafts', () => {

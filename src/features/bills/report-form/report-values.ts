@@ -38,17 +38,18 @@ export function getResubmissionValues(report: PaymentReport): Omit<ReportValues,
   };
 }
 
-export interface ReportSubmission {
+export interface ReportInput {
   previousReportId: string | null;
   invoiceIds: string[];
   amountSatang: number;
   transferAt: number;
   slipKey: string;
+  isDuplicateConfirmed?: boolean;
 }
 
 /** Validates the form against the invoices that are payable now; each issue's message is ready to show. */
 export function createReportSchema(payableInvoices: readonly Invoice[], t: TFunction) {
-  return z.custom<ReportValues>().transform((values, context): ReportSubmission => {
+  return z.custom<ReportValues>().transform((values, context): ReportInput => {
     const addIssue = (field: keyof ReportValues, message: string) =>
       context.addIssue({ code: 'custom', path: [field], message });
 

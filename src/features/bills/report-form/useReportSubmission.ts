@@ -1,26 +1,24 @@
 import { convertToBaht } from '@chaikha/domain';
-import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 
 import { useApi } from '@/api';
+import { useSubmission } from '@/components';
 import { useClientId } from '@/services';
 import { useHome } from '@/session';
 
 import { useOpenInvoices } from '../queries';
-import type { ReportSubmission } from './report-values';
+import type { ReportInput } from './report-values';
 
-export function useReportSubmission() {
+export function useReportSubmission(onSubmitted: () => void) {
+  const { t } = useTranslation();
   const reportId = useClientId();
   const { callFunction, mediaStore } = useApi();
   const home = useHome();
   const openInvoices = useOpenInvoices(home).data ?? [];
 
-  const mutation = useMutation({
-    async mutationFn({
-      amountSatang,
-      transferAt,
-      slipKey,
-      ...report
-    }: ReportSubmission & { isDuplicateConfirmed?: boolean }) {
+  return useSubmission({
+    async sendRequest({ amountSatang, transferAt, slipKey, ...report }: ReportInput) {
       await callFunction('submitPaymentReport', {
         ...report,
         reportId,
@@ -30,9 +28,12 @@ export function useReportSubmission() {
         slipKey: await mediaStore.upload(slipKey, 'slip', home.id),
       });
     },
+    isCommitted: openInvoices.some(({ activeReportId }) => activeReportId === reportId),
+    successMessage: t('paymentReports.form.submitted'),
+    onDone() {
+      onSubmitted();
+      router.dismissTo('/bills');
+      router.navigate('/payment-reports');
+    },
   });
-
-  // The invoices show the commit even when the response was lost.
-  const isSubmitted = mutation.isSuccess || openInvoices.some(({ activeReportId }) => activeReportId === reportId);
-  return { mutation, isSubmitted };
 }

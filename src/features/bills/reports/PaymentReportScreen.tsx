@@ -80,7 +80,7 @@ function RejectionActions({ report }: { report: PaymentReport }) {
         <Button
           label={t('paymentReports.detail.resubmit')}
           isDisabled={!isOnline}
-          onPress={() => router.push({ pathname: '/report-payment', params: { previousReportId: report.id } })}
+          onPress={() => router.navigate({ pathname: '/report-payment', params: { previousReportId: report.id } })}
         />
       )}
       {resubmittedAsId ? (
@@ -88,11 +88,15 @@ function RejectionActions({ report }: { report: PaymentReport }) {
           variant="secondary"
           label={t('paymentReports.detail.viewResubmission')}
           onPress={() =>
-            router.push({ pathname: '/payment-reports/[reportId]', params: { reportId: resubmittedAsId } })
+            router.navigate({ pathname: '/payment-reports/[reportId]', params: { reportId: resubmittedAsId } })
           }
         />
       ) : null}
-      <Button variant="text" label={t('paymentReports.detail.askOffice')} onPress={() => router.push('/office-chat')} />
+      <Button
+        variant="text"
+        label={t('paymentReports.detail.askOffice')}
+        onPress={() => router.navigate('/office-chat')}
+      />
     </>
   );
 }

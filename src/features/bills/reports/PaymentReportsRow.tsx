@@ -24,7 +24,7 @@ export function PaymentReportsRow() {
       tone={rejectedCount > 0 ? 'warning' : 'info'}
       title={t('paymentReports.title')}
       subtitle={getSummary()}
-      onPress={() => router.push('/payment-reports')}
+      onPress={() => router.navigate('/payment-reports')}
     />
   );
 }

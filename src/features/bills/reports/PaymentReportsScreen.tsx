@@ -23,7 +23,7 @@ function PaymentReportRow({ report }: { report: PaymentReport }) {
           <ReportStatusChip status={report.status} />
         </AmountColumn>
       }
-      onPress={() => router.push({ pathname: '/payment-reports/[reportId]', params: { reportId: report.id } })}
+      onPress={() => router.navigate({ pathname: '/payment-reports/[reportId]', params: { reportId: report.id } })}
     />
   );
 }

@@ -25,12 +25,12 @@ import {
 import { useCurrentTime } from '@/i18n';
 
 import { formatOpeningHours } from '../booking-format';
-import { useBusyIntervals, useHeldBookings } from '../queries';
+import { useActiveBookings, useBusyIntervals } from '../queries';
 import { DayStrip } from './DayStrip';
 import { clampDateKey, getInitialDateKey } from './slot-selection';
 import { SlotGrid, SlotGridSkeleton } from './SlotGrid';
 import { SlotSummary } from './SlotSummary';
-import { useBookingRequest } from './useBookingRequest';
+import { useBookingSubmission } from './useBookingSubmission';
 
 function LimitNotice({ facility }: { facility: Facility }) {
   const { t } = useTranslation();
@@ -39,7 +39,7 @@ function LimitNotice({ facility }: { facility: Facility }) {
     <Notice
       tone="warning"
       message={t('errors.booking_limit_reached')}
-      action={{ label: t('bookings.slots.viewBookings'), onPress: () => router.push('/bookings') }}
+      action={{ label: t('bookings.slots.viewBookings'), onPress: () => router.navigate('/bookings') }}
     />
   );
 }
@@ -56,39 +56,39 @@ export function BookingForm({ facility }: { facility: Facility }) {
   const start = dateKey === selection.dateKey ? (selection.start ?? null) : null;
 
   const busyQuery = useBusyIntervals(facility.id, dateKey);
-  const heldQuery = useHeldBookings(facility.id);
-  const { mutation, isSubmitting } = useBookingRequest(facility.id, heldQuery.data);
+  const activeQuery = useActiveBookings(facility.id);
+  const submission = useBookingSubmission(facility.id, activeQuery.data);
 
   const busyIntervals = busyQuery.data ?? [];
-  const activeBookingCount = countActiveBookings(heldQuery.data ?? [], facility.id, currentTime);
+  const activeBookingCount = countActiveBookings(activeQuery.data ?? [], facility.id, currentTime);
   const remainingCount = Math.max(0, facility.maxActivePerUnit - activeBookingCount);
   // While a request is in flight, the resident's own booking can already appear in the listeners' data.
   const refusal =
-    start === null || isSubmitting
+    start === null || submission.isBusy
       ? null
       : getBookingRefusal({ facility, start, busyIntervals, activeBookingCount, currentTime });
-  const isLimitReached = remainingCount === 0 && !isSubmitting;
-  const error = refusal ? new AppError(refusal) : mutation.error;
+  const isLimitReached = remainingCount === 0 && !submission.isBusy;
+  const error = refusal ? new AppError(refusal) : submission.error;
 
   function changeSelection(nextSelection: typeof selection) {
-    if (isSubmitting) return;
-    mutation.reset();
+    if (submission.isBusy) return;
+    submission.reset();
     setSelection(nextSelection);
   }
 
   const footer = (
     <>
-      {!isSubmitting && !isLimitReached && <ErrorNotice error={error} />}
+      {!submission.isBusy && !isLimitReached && <ErrorNotice error={error} />}
       <SlotSummary
         slot={start === null ? null : getSlotInterval(facility, start)}
-        remainingCount={heldQuery.data && remainingCount}
+        remainingCount={activeQuery.data && remainingCount}
         maxCount={facility.maxActivePerUnit}
       />
       <Button
         label={t('bookings.slots.request')}
-        isLoading={isSubmitting}
+        isLoading={submission.isBusy}
         isDisabled={!isOnline || start === null || refusal !== null}
-        onPress={() => start !== null && mutation.mutate(start)}
+        onPress={() => start !== null && submission.submit(start)}
       />
     </>
   );

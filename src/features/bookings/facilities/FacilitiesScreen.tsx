@@ -15,7 +15,7 @@ function FacilityRow({ facility }: { facility: Facility }) {
       icon={getFacilityIcon(facility.name)}
       title={facility.name}
       subtitle={formatOpeningHours(facility, t)}
-      onPress={() => router.push({ pathname: '/facilities/[facilityId]', params: { facilityId: facility.id } })}
+      onPress={() => router.navigate({ pathname: '/facilities/[facilityId]', params: { facilityId: facility.id } })}
     />
   );
 }
@@ -31,7 +31,7 @@ export function FacilitiesScreen() {
           icon="calendar-outline"
           title={t('bookings.list.title')}
           subtitle={t('bookings.list.subtitle')}
-          onPress={() => router.push('/bookings')}
+          onPress={() => router.navigate('/bookings')}
         />
       </RowCard>
       {query.data?.length ? <SectionTitle title={t('bookings.facilities.listTitle')} /> : null}

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { GoneState, QueryPlaceholder, ScrollContent } from '@/components';
+import { QueryContent } from '@/components';
 import { HomeDetailScreen } from '@/session';
 
 import { useFacility } from '../queries';
@@ -15,9 +15,7 @@ export function FacilityScreen() {
 
   return (
     <HomeDetailScreen title={t('bookings.facilities.title')}>
-      <ScrollContent>
-        {query.data === null ? <GoneState /> : <QueryPlaceholder query={query} skeleton={<SlotGridSkeleton />} />}
-      </ScrollContent>
+      <QueryContent query={query} skeleton={<SlotGridSkeleton />} />
     </HomeDetailScreen>
   );
 }

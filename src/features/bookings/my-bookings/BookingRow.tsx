@@ -30,7 +30,7 @@ export function BookingRow({ booking }: { booking: Booking }) {
       titleLineCount={2}
       subtitle={t('common.dayAndTime', { day: formatDay(booking.start), time: formatTimeRange(booking, locale) })}
       trailing={isChipTrailing ? chip : undefined}
-      onPress={() => router.push({ pathname: '/bookings/[bookingId]', params: { bookingId: booking.id } })}
+      onPress={() => router.navigate({ pathname: '/bookings/[bookingId]', params: { bookingId: booking.id } })}
     >
       {!isChipTrailing && <View style={styles.chip}>{chip}</View>}
       {booking.status === 'rejected' && booking.rejectReason ? (

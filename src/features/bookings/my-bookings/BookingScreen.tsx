@@ -81,7 +81,7 @@ function BookingActions({ booking }: { booking: Booking }) {
     return (
       <Button
         label={t('bookings.detail.bookAgain')}
-        onPress={() => router.push({ pathname: '/facilities/[facilityId]', params: { facilityId } })}
+        onPress={() => router.navigate({ pathname: '/facilities/[facilityId]', params: { facilityId } })}
       />
     );
   }
@@ -92,7 +92,11 @@ function BookingActions({ booking }: { booking: Booking }) {
           {t('bookings.detail.notBooker')}
         </AppText>
       )}
-      <Button variant="secondary" label={t('bookings.detail.askOffice')} onPress={() => router.push('/office-chat')} />
+      <Button
+        variant="secondary"
+        label={t('bookings.detail.askOffice')}
+        onPress={() => router.navigate('/office-chat')}
+      />
       {booking.userId === userId && (
         <CancellationButton
           icon="calendar-clear-outline"

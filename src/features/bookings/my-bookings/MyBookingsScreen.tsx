@@ -1,24 +1,19 @@
 import type { Booking } from '@chaikha/domain';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PagedQueryResult } from '@/api';
-import { QueryList, SegmentedTabs, SkeletonRows, TimeZoneNote } from '@/components';
+import { QueryList, SegmentedTabs, SkeletonRows, TimeZoneNote, useTabParameter } from '@/components';
 import { HomeDetailScreen } from '@/session';
 
 import { usePastBookings, useUpcomingBookings } from '../queries';
 import { BookingRow } from './BookingRow';
 
 const TABS = ['upcoming', 'past'] as const;
-type Tab = (typeof TABS)[number];
 
-interface TabProps {
-  onSelectTab(tab: Tab): void;
-}
-
-function BookingList({ tab, query, onSelectTab }: TabProps & { tab: Tab; query: PagedQueryResult<Booking> }) {
+function BookingList({ query }: { query: PagedQueryResult<Booking> }) {
   const { t } = useTranslation();
+  const { selectedTab, selectTab } = useTabParameter(TABS);
   const bookAction = { label: t('bookings.list.book'), onPress: () => router.dismissTo('/facilities') };
   return (
     <HomeDetailScreen title={t('bookings.list.title')} updatedAt={query.updatedAt}>
@@ -28,8 +23,8 @@ function BookingList({ tab, query, onSelectTab }: TabProps & { tab: Tab; query: 
           <>
             <SegmentedTabs
               options={TABS.map((value) => ({ value, label: t(`bookings.list.${value}.tab`) }))}
-              selectedValue={tab}
-              onSelect={onSelectTab}
+              selectedValue={selectedTab}
+              onSelect={selectTab}
             />
             <TimeZoneNote />
           </>
@@ -38,25 +33,24 @@ function BookingList({ tab, query, onSelectTab }: TabProps & { tab: Tab; query: 
         skeleton={<SkeletonRows leadingSize={44} />}
         empty={{
           icon: 'calendar-outline',
-          title: t(`bookings.list.${tab}.emptyTitle`),
-          message: t(`bookings.list.${tab}.emptyMessage`),
-          action: tab === 'upcoming' ? bookAction : undefined,
+          title: t(`bookings.list.${selectedTab}.emptyTitle`),
+          message: t(`bookings.list.${selectedTab}.emptyMessage`),
+          action: selectedTab === 'upcoming' ? bookAction : undefined,
         }}
       />
     </HomeDetailScreen>
   );
 }
 
-function UpcomingBookings(props: TabProps) {
-  return <BookingList {...props} tab="upcoming" query={useUpcomingBookings()} />;
+function UpcomingBookings() {
+  return <BookingList query={useUpcomingBookings()} />;
 }
 
-function PastBookings(props: TabProps) {
-  return <BookingList {...props} tab="past" query={usePastBookings()} />;
+function PastBookings() {
+  return <BookingList query={usePastBookings()} />;
 }
 
 /** Each tab is its own component, so that only the visible list is read. */
 export function MyBookingsScreen() {
-  const [tab, setTab] = useState<Tab>('upcoming');
-  return tab === 'upcoming' ? <UpcomingBookings onSelectTab={setTab} /> : <PastBookings onSelectTab={setTab} />;
+  return useTabParameter(TABS).selectedTab === 'upcoming' ? <UpcomingBookings /> : <PastBookings />;
 }

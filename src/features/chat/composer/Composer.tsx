@@ -6,7 +6,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { CharacterCounter, IconButton } from '@/components';
 import { createStyles, size, spacing, typography, useColors } from '@/theme';
 
-import type { ContentDraft, ContentSubmission } from './useContentDraft';
+import type { ContentDraft, ContentInput } from './useContentDraft';
 
 const MAX_FONT_SCALE = 2;
 const MAX_INPUT_HEIGHT = 132;
@@ -25,7 +25,7 @@ interface ComposerProps {
   placeholder?: string;
   isSending?: boolean;
   isSendDisabled?: boolean;
-  onSend(submission: ContentSubmission): void;
+  onSend(input: ContentInput): void;
   /** Shown before the field. */
   leading?: ReactNode;
   /** Shown above the field. */
@@ -40,7 +40,7 @@ export function Composer({ draft, label, placeholder = label, isSending = false,
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   // A multiline field does not always shrink when its text is cleared by the app.
   const emptyHeight = typography.button.lineHeight * fontScale + 2 * INPUT_PADDING;
-  const { submission } = draft;
+  const { input } = draft;
 
   return (
     <View style={styles.composer}>
@@ -66,8 +66,8 @@ export function Composer({ draft, label, placeholder = label, isSending = false,
             icon="arrow-up"
             variant="primary"
             accessibilityLabel={t('chat.send')}
-            isDisabled={!submission || props.isSendDisabled}
-            onPress={() => submission && props.onSend(submission)}
+            isDisabled={!input || props.isSendDisabled}
+            onPress={() => input && props.onSend(input)}
           />
         )}
       </View>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,11 +17,20 @@ export function ComposerLayout({ composer, hasTabBar = false, children }: Compos
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const containerRef = useRef<View>(null);
+  const [containerTop, setContainerTop] = useState(0);
+
+  // The library's `automaticOffset` fails on iOS during a push, when the view is not in the window yet.
+  const measureTop = () =>
+    containerRef.current?.measure((_x, _y, _width, _height, _pageX, pageY) => setContainerTop(pageY));
+
   return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset keyboardVerticalOffset={-bottomInset} style={styles.fill}>
-      <View style={styles.fill}>{children}</View>
-      {composer ? <View style={[styles.footer, { paddingBottom: bottomInset }]}>{composer}</View> : null}
-    </KeyboardAvoidingView>
+    <View ref={containerRef} onLayout={measureTop} style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={containerTop - bottomInset} style={styles.fill}>
+        <View style={styles.fill}>{children}</View>
+        {composer ? <View style={[styles.footer, { paddingBottom: bottomInset }]}>{composer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
   );
 }
 

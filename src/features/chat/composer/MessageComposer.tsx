@@ -9,7 +9,7 @@ import { messageQueued, useClientDispatch } from '@/store';
 
 import type { Chat } from '../chats';
 import { ButtonSpinner, Composer } from './Composer';
-import { type ContentSubmission, useContentDraft } from './useContentDraft';
+import { type ContentInput, useContentDraft } from './useContentDraft';
 
 interface MessageComposerProps {
   chat: Chat;
@@ -35,8 +35,8 @@ export function MessageComposer({ chat, initialText, onQueued }: MessageComposer
     if (initialText) prefillText(initialText);
   }, [initialText]);
 
-  function queueMessage(submission: ContentSubmission) {
-    dispatch(messageQueued({ ...submission, chatId: chat.id, membershipId, queuedAt: Date.now() }));
+  function queueMessage(input: ContentInput) {
+    dispatch(messageQueued({ ...input, chatId: chat.id, membershipId, queuedAt: Date.now() }));
     draft.discard();
     onQueued();
   }

@@ -24,7 +24,7 @@ export function useContentDraft(draftName: string) {
     text,
     photoKeys,
     /** What to send; undefined while the draft is blank or too long. */
-    submission: values && isValid ? { ...values, text: submittedText } : undefined,
+    input: values && isValid ? { ...values, text: submittedText } : undefined,
     discard,
     update(change: Partial<Omit<DraftValues, 'id'>>) {
       const nextValues = { id: values?.id ?? createRandomId(device), text, photoKeys, ...change };
@@ -35,4 +35,4 @@ export function useContentDraft(draftName: string) {
 }
 
 export type ContentDraft = ReturnType<typeof useContentDraft>;
-export type ContentSubmission = NonNullable<ContentDraft['submission']>;
+export type ContentInput = NonNullable<ContentDraft['input']>;

@@ -2,7 +2,6 @@ import type { Membership } from '@chaikha/domain';
 import { useEffect, useEffectEvent } from 'react';
 
 import { convertToAppError, useIsOnline } from '@/api';
-import { BlockSender } from '@/features/moderation';
 import { useRuntime, useSession } from '@/session';
 import { messageDequeued, messageRefused, type QueuedMessage, useClientSelector } from '@/store';
 
@@ -45,19 +44,14 @@ function getNextMessages(outbox: QueuedMessage[]): QueuedMessage[] {
   return messages.filter((message) => message === messages.find(({ chatId }) => chatId === message.chatId));
 }
 
-/** Sends what was queued on this phone: the messages of every home, one at a time per chat, and the block changes. */
+/** Sends the queued messages of every home while mounted, one at a time per chat. */
 export function OutboxSender() {
   const { memberships } = useSession();
   const outbox = useClientSelector((state) => state.outbox);
   const messages = useIsOnline() ? getNextMessages(outbox) : [];
 
-  return (
-    <>
-      {messages.map((message) => {
-        const home = memberships.find(({ id }) => id === message.membershipId);
-        return home && <MessageSender key={message.id} message={message} home={home} />;
-      })}
-      <BlockSender />
-    </>
-  );
+  return messages.map((message) => {
+    const home = memberships.find(({ id }) => id === message.membershipId);
+    return home && <MessageSender key={message.id} message={message} home={home} />;
+  });
 }

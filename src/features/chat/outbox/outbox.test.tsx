@@ -54,7 +54,7 @@ function waitForStoredOutbox(phone: Phone, messageCount: number) {
   return waitUntil(() => readOutbox().length === messageCount);
 }
 
-const getTexts = (messages: any[]) => messages.map(({ text }) => text);
+const getTexts = (messages) => messages.map(({ text }) => text);
 
 test('messages queued offline survive a restart with their photos, and are sent in order on reconnect', async () => {
   const { phone, chatId } = await openOfficeChat();
@@ -77,8 +77,8 @@ test('messages queued offline survive a restart with their photos, and are sent 
 test('a restart while sending delivers each message once, in order, to its own home’s chat', async () => {
   const { resident, phone, chatId } = await openOfficeChat();
   const otherMembershipId = await joinHome(resident, (await createEstate({ unitLabel: 'Z-9' })).unitId);
-  const liftFault = injectFault(':commit', 'drop_response', Infinity);
-  const liftReadFault = injectFault(':batchGet', 'drop_request', Infinity);
+  const removeFault = injectFault(':commit', 'drop_response', Infinity);
+  const removeReadFault = injectFault(':batchGet', 'drop_request', Infinity);
   await sendText('First');
   await sendText('Second');
   await pressControl('Back');
@@ -87,11 +87,11 @@ test('a restart while sending delivers each message once, in order, to its own h
   await pressControl('Office chat');
   await sendText('Other home');
   await waitForStoredOutbox(phone, 3);
-  liftReadFault();
+  removeReadFault();
   await waitForMessages(chatId, 1);
 
   await phone.launch();
-  liftFault();
+  removeFault();
 
   expect(getTexts(await waitForMessages(chatId, 2))).toEqual(['First', 'Second']);
   expect(getTexts(await waitForMessages(getOfficeChatId(otherMembershipId), 1))).toEqual(['Other home']);
@@ -157,15 +157,15 @@ describe('a refused message', () => {
     await attachPhoto();
     await sendText('With a photo');
     await screen.findByText(/today’s limit of 100 photos/);
-    return { ...chat, liftQuota: () => deleteDocument(counterPath) };
+    return { ...chat, resetQuota: () => deleteDocument(counterPath) };
   }
 
   test('does not block the next one, and is sent on Retry', async () => {
-    const { chatId, liftQuota } = await sendRefusedMessage();
+    const { chatId, resetQuota } = await sendRefusedMessage();
     await sendText('Text only');
     await waitForMessages(chatId, 1);
 
-    await liftQuota();
+    await resetQuota();
     await pressControl('Retry');
 
     expect(getTexts(await waitForMessages(chatId, 2))).toEqual(['Text only', 'With a photo']);

@@ -1,7 +1,7 @@
 import pRetry from 'p-retry';
 
 import { type Api, isTransientError } from '@/api';
-import { createContent } from '@/features/moderation/content-writes';
+import { createContent } from '@/features/moderation/content';
 import type { QueuedMessage } from '@/store';
 
 import type { Chat } from '../chats';

@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
@@ -16,7 +15,6 @@ import {
   ScrollContent,
   Sheet,
   TextField,
-  useToast,
 } from '@/components';
 import { useContentDraft } from '@/features/chat/composer/useContentDraft';
 import { HomeDetailScreen, useHome, useSession } from '@/session';
@@ -48,34 +46,23 @@ export function PostForm() {
   const { t } = useTranslation();
   const { user } = useSession();
   const { projectName } = useHome();
-  const { showSuccess } = useToast();
   const isOnline = useIsOnline();
   const draft = useContentDraft('post');
-  const { mutation, uploadedCount, isPublished } = usePostSubmission(draft);
+  const { submit, error, isBusy, isDone, uploadedCount } = usePostSubmission(draft);
   const [areGuidelinesVisible, setAreGuidelinesVisible] = useState(false);
-  const isBusy = mutation.isPending || isPublished;
-
-  const finishPost = useEffectEvent(() => {
-    draft.discard();
-    showSuccess(t('community.newPost.published'));
-    router.dismissTo({ pathname: '/community', params: { tab: 'feed', publishedPostId: draft.id } });
-  });
-  useEffect(() => {
-    if (isPublished) finishPost();
-  }, [isPublished]);
 
   const footer = (
     <>
       <CharacterCounter length={draft.text.length} />
-      <ErrorNotice error={mutation.error} />
+      <ErrorNotice error={error} />
       {isBusy && draft.photoKeys.length > 0 && (
         <UploadProgress uploadedCount={uploadedCount} photoCount={draft.photoKeys.length} />
       )}
       <Button
         label={t('community.newPost.submit')}
         isLoading={isBusy}
-        isDisabled={!isOnline || !draft.submission}
-        onPress={() => draft.submission && mutation.mutate(draft.submission)}
+        isDisabled={!isOnline || !draft.input}
+        onPress={() => draft.input && submit(draft.input)}
       />
     </>
   );
@@ -113,7 +100,7 @@ export function PostForm() {
       >
         <GuidelineList />
       </Sheet>
-      <DiscardGuard isEdited={draft.id !== undefined && !isPublished} onDiscard={draft.discard} />
+      <DiscardGuard isEdited={draft.id !== undefined && !isDone} onDiscard={draft.discard} />
     </HomeDetailScreen>
   );
 }

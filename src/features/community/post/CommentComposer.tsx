@@ -1,13 +1,11 @@
 import type { Comment, Post } from '@chaikha/domain';
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApi, useIsOnline } from '@/api';
-import { ErrorNotice } from '@/components';
+import { ErrorNotice, useSubmission } from '@/components';
 import { Composer } from '@/features/chat/composer/Composer';
-import { type ContentSubmission, useContentDraft } from '@/features/chat/composer/useContentDraft';
-import { createContent } from '@/features/moderation/content-writes';
+import { type ContentInput, useContentDraft } from '@/features/chat/composer/useContentDraft';
+import { createContent } from '@/features/moderation/content';
 import { useSession } from '@/session';
 
 interface CommentComposerProps {
@@ -23,32 +21,27 @@ export function CommentComposer({ post: { id: postId, projectId }, comments, onS
   const isOnline = useIsOnline();
   const draft = useContentDraft(`comment:${postId}`);
 
-  const mutation = useMutation({
-    mutationFn: ({ id, text }: ContentSubmission) =>
+  const submission = useSubmission({
+    sendRequest: ({ id, text }: ContentInput) =>
       createContent(api, `comments/${id}`, { authorId, projectId, postId, text }),
+    isCommitted: comments.some(({ id }) => id === draft.id),
+    onDone() {
+      draft.discard();
+      submission.reset();
+      onSent(draft.id);
+    },
   });
-
-  // The list shows the commit even when the response was lost.
-  const isSent = mutation.isSuccess || comments.some(({ id }) => id === draft.id);
-  const finishComment = useEffectEvent(() => {
-    draft.discard();
-    mutation.reset();
-    onSent(draft.id);
-  });
-  useEffect(() => {
-    if (isSent) finishComment();
-  }, [isSent]);
 
   return (
     <Composer
       draft={draft}
       label={t('community.comments.placeholder')}
       placeholder={isOnline ? undefined : t('community.comments.offline')}
-      isSending={mutation.isPending}
+      isSending={submission.isBusy}
       isSendDisabled={!isOnline}
-      onSend={mutation.mutate}
+      onSend={submission.submit}
     >
-      <ErrorNotice error={mutation.error} />
+      <ErrorNotice error={submission.error} />
     </Composer>
   );
 }

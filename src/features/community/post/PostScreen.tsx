@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { goBack, GoneState, QueryPlaceholder, ScrollContent } from '@/components';
+import { goBack, QueryContent } from '@/components';
 import { ContentActions } from '@/features/moderation/ContentActions';
 import { HomeDetailScreen } from '@/session';
 
@@ -23,9 +23,7 @@ export function PostScreen() {
       {query.data ? (
         <PostThread key={postId} post={query.data} onOpenActions={setSelectedPost} />
       ) : (
-        <ScrollContent>
-          {query.data === null ? <GoneState /> : <QueryPlaceholder query={query} skeleton={<PostSkeleton />} />}
-        </ScrollContent>
+        <QueryContent query={query} skeleton={<PostSkeleton />} />
       )}
       {selectedPost && (
         <ContentActions type="post" content={selectedPost} onRemoved={goBack} onDismiss={() => setSelectedPost(null)} />

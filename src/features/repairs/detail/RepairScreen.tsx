@@ -85,7 +85,7 @@ function RepairActions({ repair }: { repair: RepairRequest }) {
         variant="secondary"
         icon="chatbubbles-outline"
         label={t('repairs.detail.askOffice')}
-        onPress={() => router.push({ pathname: '/office-chat', params: { text } })}
+        onPress={() => router.navigate({ pathname: '/office-chat', params: { text } })}
       />
       {isCancellable && (
         <CancellationButton

@@ -1,6 +1,4 @@
 import { isBlankText, REPAIR_LOCATIONS } from '@chaikha/domain';
-import { router, useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/api';
@@ -16,7 +14,6 @@ import {
   ScrollContent,
   SectionTitle,
   TextField,
-  useToast,
 } from '@/components';
 import { HomeDetailScreen, useHome } from '@/session';
 
@@ -27,27 +24,15 @@ import { useRepairForm } from './useRepairForm';
 function RepairForm() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const isFocused = useIsFocused();
-  const { showSuccess } = useToast();
-  const { values, errors, changeValues, submitRequest, mutation, isSubmitted, draft } = useRepairForm();
-
-  const openRequest = useEffectEvent(() => {
-    draft.discard();
-    showSuccess(t('repairs.form.submitted'));
-    router.replace({ pathname: '/repairs/[repairId]', params: { repairId: values.repairId } });
-  });
-  useEffect(() => {
-    // router.replace acts on the focused screen, which may be one that a notification opened in the meantime.
-    if (isSubmitted && isFocused) openRequest();
-  }, [isSubmitted, isFocused]);
+  const { values, errors, changeValues, submitRequest, submission, draft } = useRepairForm();
 
   const footer = (
     <>
       {Object.keys(errors).length > 0 && <FieldError message={t('common.checkFields')} />}
-      <ErrorNotice error={isSubmitted ? null : mutation.error} />
+      <ErrorNotice error={submission.error} />
       <Button
         label={t('repairs.form.submit')}
-        isLoading={mutation.isPending || isSubmitted}
+        isLoading={submission.isBusy}
         isDisabled={!isOnline}
         onPress={submitRequest}
       />
@@ -89,7 +74,7 @@ function RepairForm() {
         <PhotoField photoKeys={values.photoKeys} onChange={(photoKeys) => changeValues({ photoKeys })} />
       </ScrollContent>
 
-      <DiscardGuard isEdited={draft.values !== undefined && !isSubmitted} onDiscard={draft.discard} />
+      <DiscardGuard isEdited={draft.values !== undefined && !submission.isDone} onDiscard={draft.discard} />
     </HomeDetailScreen>
   );
 }

@@ -1,10 +1,12 @@
 import { CALLABLE_INPUT_SCHEMAS } from '@chaikha/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { useApi } from '@/api';
+import { useSubmission } from '@/components';
 import { useClientId } from '@/services';
 import { useDraft, useHome } from '@/session';
 
@@ -14,6 +16,7 @@ const repairFormSchema = CALLABLE_INPUT_SCHEMAS.createRepairRequest.omit({ unitI
 type RepairValues = z.infer<typeof repairFormSchema>;
 
 export function useRepairForm() {
+  const { t } = useTranslation();
   const home = useHome();
   const { callFunction, mediaStore } = useApi();
   const draft = useDraft<RepairValues>('repair');
@@ -26,16 +29,19 @@ export function useRepairForm() {
   });
   const values = useWatch({ control: form.control, compute: (currentValues) => currentValues });
 
-  const mutation = useMutation({
-    async mutationFn(request: RepairValues) {
+  const repairs = useRepairs().data ?? [];
+  const submission = useSubmission({
+    async sendRequest(request: RepairValues) {
       const photoKeys = await Promise.all(request.photoKeys.map((key) => mediaStore.upload(key, 'repair', home.id)));
       await callFunction('createRepairRequest', { ...request, unitId: home.unitId, photoKeys });
     },
+    isCommitted: repairs.some(({ id }) => id === values.repairId),
+    successMessage: t('repairs.form.submitted'),
+    onDone() {
+      draft.discard();
+      router.replace({ pathname: '/repairs/[repairId]', params: { repairId: values.repairId } });
+    },
   });
-
-  // The list shows the commit even when the response was lost.
-  const repairs = useRepairs().data ?? [];
-  const isSubmitted = mutation.isSuccess || repairs.some(({ id }) => id === values.repairId);
 
   function changeValues(change: Partial<RepairValues>) {
     const nextValues = { ...form.getValues(), ...change };
@@ -48,9 +54,8 @@ export function useRepairForm() {
     values,
     errors: form.formState.errors,
     changeValues,
-    submitRequest: form.handleSubmit((request) => mutation.mutate(request)),
-    mutation,
-    isSubmitted,
+    submitRequest: form.handleSubmit(submission.submit),
+    submission,
     draft,
   };
 }

@@ -45,7 +45,11 @@ export function AccountSections() {
         />
       </RowCard>
       <RowCard>
-        <ListRow icon="shield-checkmark-outline" title={t('privacy.title')} onPress={() => router.push('/privacy')} />
+        <ListRow
+          icon="shield-checkmark-outline"
+          title={t('privacy.title')}
+          onPress={() => router.navigate('/privacy')}
+        />
         <ListRow
           icon="log-out-outline"
           title={t('auth.signOut.action')}
@@ -56,7 +60,7 @@ export function AccountSections() {
           icon="trash-outline"
           tone="error"
           title={t('settings.deletion.title')}
-          onPress={() => router.push('/delete-account')}
+          onPress={() => router.navigate('/delete-account')}
         />
       </RowCard>
       <AppText selectable variant="caption" color="muted" align="center">

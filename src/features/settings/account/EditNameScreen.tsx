@@ -1,8 +1,7 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/api';
-import { AppText, Button, DetailScreen, DiscardGuard, ScrollContent, useToast } from '@/components';
+import { AppText, Button, DetailScreen, DiscardGuard, ScrollContent } from '@/components';
 import { DisplayNameField, useDisplayNameForm } from '@/features/auth';
 
 import { useAccountExit } from './useAccountExit';
@@ -10,24 +9,15 @@ import { useAccountExit } from './useAccountExit';
 export function EditNameScreen() {
   const { t } = useTranslation();
   const exitScreen = useAccountExit();
-  const { showSuccess } = useToast();
   const isOnline = useIsOnline();
-  const form = useDisplayNameForm();
-  const { isPending, isSuccess } = form.saving;
-
-  const handleSaved = useEffectEvent(() => {
-    showSuccess(t('settings.profile.saved'));
-    exitScreen();
-  });
-  useEffect(() => {
-    if (isSuccess) handleSaved();
-  }, [isSuccess]);
+  const form = useDisplayNameForm({ successMessage: t('settings.profile.saved'), onDone: exitScreen });
+  const { isBusy, isDone } = form.submission;
 
   return (
     <DetailScreen
       title={t('settings.profile.editName')}
       onBack={exitScreen}
-      footer={<Button label={t('common.save')} isLoading={isPending} isDisabled={!isOnline} onPress={form.submit} />}
+      footer={<Button label={t('common.save')} isLoading={isBusy} isDisabled={!isOnline} onPress={form.submitName} />}
     >
       <ScrollContent>
         <DisplayNameField form={form} />
@@ -35,7 +25,7 @@ export function EditNameScreen() {
           {t('settings.profile.hint')}
         </AppText>
       </ScrollContent>
-      <DiscardGuard isEdited={form.fieldState.isDirty && !isSuccess} />
+      <DiscardGuard isEdited={form.fieldState.isDirty && !isDone} />
     </DetailScreen>
   );
 }

@@ -24,7 +24,7 @@ export function ProfileCard() {
         variant="text"
         label={t('settings.profile.edit')}
         accessibilityLabel={t('settings.profile.editName')}
-        onPress={() => router.push('/edit-name')}
+        onPress={() => router.navigate('/edit-name')}
       />
     </Card>
   );

@@ -1,51 +1,17 @@
 import type { Device } from '@chaikha/domain';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApi } from '@/api';
-import {
-  AppText,
-  ConfirmationDialog,
-  DetailScreen,
-  ErrorNotice,
-  QueryList,
-  SkeletonRows,
-  useToast,
-} from '@/components';
+import { AppText, DetailScreen, QueryList, RequestDialog, SkeletonRows } from '@/components';
 import { useSession } from '@/session';
 
 import { useDevices } from '../queries';
 import { DeviceRow } from './DeviceRow';
 
-function DeviceSignOutDialog({ device: { id, name }, onClose }: { device: Device; onClose(): void }) {
-  const { t } = useTranslation();
-  const { callFunction } = useApi();
-  const { showSuccess } = useToast();
-  const signOut = useMutation({
-    mutationFn: () => callFunction('signOutDevice', { deviceId: id }),
-    onSuccess: () => showSuccess(t('settings.devices.signedOut', { name })),
-  });
-
-  return (
-    <ConfirmationDialog
-      isVisible
-      icon="log-out-outline"
-      title={t('settings.devices.confirmTitle', { name })}
-      message={t('settings.devices.confirmMessage')}
-      confirmLabel={t('auth.signOut.action')}
-      isDestructive
-      isLoading={signOut.isPending}
-      onConfirm={() => signOut.mutate(undefined, { onSuccess: onClose })}
-      onDismiss={onClose}
-    >
-      <ErrorNotice error={signOut.error} />
-    </ConfirmationDialog>
-  );
-}
-
 export function DevicesScreen() {
   const { t } = useTranslation();
+  const { callFunction } = useApi();
   const { deviceId } = useSession();
   const query = useDevices();
   const [selectedDevice, setSelectedDevice] = useState<Device | null>(null);
@@ -67,7 +33,17 @@ export function DevicesScreen() {
           message: t('settings.devices.emptyMessage'),
         }}
       />
-      {selectedDevice && <DeviceSignOutDialog device={selectedDevice} onClose={() => setSelectedDevice(null)} />}
+      {selectedDevice && (
+        <RequestDialog
+          icon="log-out-outline"
+          title={t('settings.devices.confirmTitle', { name: selectedDevice.name })}
+          message={t('settings.devices.confirmMessage')}
+          confirmLabel={t('auth.signOut.action')}
+          successMessage={t('settings.devices.signedOut', { name: selectedDevice.name })}
+          sendRequest={() => callFunction('signOutDevice', { deviceId: selectedDevice.id })}
+          onDismiss={() => setSelectedDevice(null)}
+        />
+      )}
     </DetailScreen>
   );
 }

@@ -18,7 +18,7 @@ function MemberRow({ home, member }: { home: Membership; member: HomeMember }) {
   function openRemovalRequest() {
     dispatch(homeSelected(home.id));
     const text = t('settings.people.removalMessage', { name, unit: home.unitLabel });
-    router.push({ pathname: '/office-chat', params: { text } });
+    router.navigate({ pathname: '/office-chat', params: { text } });
   }
 
   const removalButton = {

@@ -18,7 +18,7 @@ export function HomesScreen() {
             <HomeRow
               key={home.id}
               home={home}
-              onPress={() => router.push({ pathname: '/homes/[membershipId]', params: { membershipId: home.id } })}
+              onPress={() => router.navigate({ pathname: '/homes/[membershipId]', params: { membershipId: home.id } })}
             />
           ))}
         </RowCard>
@@ -26,7 +26,7 @@ export function HomesScreen() {
           variant="secondary"
           icon="add"
           label={t('memberships.switcher.add')}
-          onPress={() => router.push('/join-home')}
+          onPress={() => router.navigate('/join-home')}
         />
       </ScrollContent>
     </DetailScreen>

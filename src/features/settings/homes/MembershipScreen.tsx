@@ -1,42 +1,19 @@
 import type { Membership } from '@chaikha/domain';
-import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApi, useIsOnline } from '@/api';
-import {
-  ConfirmationDialog,
-  DetailScreen,
-  ErrorNotice,
-  goBack,
-  GoneState,
-  ListRow,
-  RowCard,
-  ScrollContent,
-  useToast,
-} from '@/components';
+import { DetailScreen, goBack, GoneState, ListRow, RequestDialog, RowCard, ScrollContent } from '@/components';
 import { useHome, useSession } from '@/session';
 
 import { useHomeMembers } from '../queries';
 import { HomeMembers } from './HomeMembers';
 import { HomeRow } from './HomeRow';
 
-function useLeaveRequest() {
-  const { t } = useTranslation();
-  const { callFunction } = useApi();
-  const { showSuccess } = useToast();
-  return useMutation({
-    mutationFn: ({ home }: { home: Membership; wasSelected: boolean }) =>
-      callFunction('deleteMembership', { membershipId: home.id }),
-    onSuccess: (_result, { home }) => showSuccess(t('settings.leave.done', { unit: home.unitLabel })),
-  });
-}
-
-function MembershipDetails({ home, leaving }: { home: Membership; leaving: ReturnType<typeof useLeaveRequest> }) {
+function MembershipDetails({ home, onLeave }: { home: Membership; onLeave(): Promise<void> }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const selectedHome = useHome();
   const membersQuery = useHomeMembers(home.unitId);
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -58,20 +35,18 @@ function MembershipDetails({ home, leaving }: { home: Membership; leaving: Retur
           />
         </RowCard>
       </ScrollContent>
-      <ConfirmationDialog
-        isVisible={isConfirming}
-        icon="log-out-outline"
-        title={t('settings.leave.title', { unit: home.unitLabel })}
-        message={t('settings.leave.message')}
-        confirmLabel={t('settings.leave.confirm')}
-        cancelLabel={t('settings.leave.cancel')}
-        isDestructive
-        isLoading={leaving.isPending || leaving.isSuccess}
-        onConfirm={() => leaving.mutate({ home, wasSelected: home.id === selectedHome.id })}
-        onDismiss={() => setIsConfirming(false)}
-      >
-        <ErrorNotice error={leaving.error} />
-      </ConfirmationDialog>
+      {isConfirming && (
+        <RequestDialog
+          icon="log-out-outline"
+          title={t('settings.leave.title', { unit: home.unitLabel })}
+          message={t('settings.leave.message')}
+          confirmLabel={t('settings.leave.confirm')}
+          cancelLabel={t('settings.leave.cancel')}
+          successMessage={t('settings.leave.done', { unit: home.unitLabel })}
+          sendRequest={onLeave}
+          onDismiss={() => setIsConfirming(false)}
+        />
+      )}
     </DetailScreen>
   );
 }
@@ -80,18 +55,25 @@ export function MembershipScreen() {
   const { t } = useTranslation();
   const { membershipId } = useLocalSearchParams<{ membershipId: string }>();
   const home = useSession().memberships.find(({ id }) => id === membershipId);
-  const leaving = useLeaveRequest();
+  const selectedHome = useHome();
+  const { callFunction } = useApi();
+  const [leaveRequest, setLeaveRequest] = useState<{ wasSelected: boolean } | null>(null);
+
+  function leaveHome() {
+    setLeaveRequest({ wasSelected: membershipId === selectedHome.id });
+    return callFunction('deleteMembership', { membershipId });
+  }
 
   // Follows the membership rather than the response, which can be lost. The layout closes the selected home's screens.
-  const shouldClose = !home && leaving.variables?.wasSelected === false;
+  const shouldClose = !home && leaveRequest?.wasSelected === false;
   useEffect(() => {
     if (shouldClose) goBack();
   }, [shouldClose]);
 
-  if (home) return <MembershipDetails home={home} leaving={leaving} />;
+  if (home) return <MembershipDetails home={home} onLeave={leaveHome} />;
   return (
     <DetailScreen title={t('settings.homes.detailTitle')}>
-      <ScrollContent>{leaving.isIdle && <GoneState />}</ScrollContent>
+      <ScrollContent>{!leaveRequest && <GoneState />}</ScrollContent>
     </DetailScreen>
   );
 }

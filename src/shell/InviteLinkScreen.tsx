@@ -2,8 +2,9 @@ import { INVITE_CODE_LENGTH, normalizeInviteCode } from '@chaikha/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 
-import { NotFoundScreen } from '@/shell/NotFoundScreen';
 import { pendingInviteCodeChanged, useClientDispatch, useClientSelector } from '@/store';
+
+import { NotFoundScreen } from './NotFoundScreen';
 
 /** Handles `chaikha://join/CODE`. The code only prefills Join Home: a link must not join a home without a tap. */
 export function InviteLinkScreen() {
