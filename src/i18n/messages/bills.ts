@@ -7,7 +7,7 @@ export const bills = defineMessages({
       unavailable: 'Balance unavailable',
       settled: 'You’re all paid up',
       overdueSince: '{{amount}} was due on {{date}}',
-      overdueTotal: '{{amount}} is overdue since {{date}}',
+      overdueTotal: '{{amount}} has been overdue since {{date}}',
       nextDue: 'Next due on {{date}}',
       pending: '{{amount}} is awaiting verification',
       view: 'View bills',
