@@ -273,6 +273,35 @@ describe('onBookingWritten', () => {
     ]);
   });
 
+  test('a booking that the office creates as approved notifies nobody', async () => {
+    const { member, writeOfficeBooking } = await createFacilityWithMember();
+    const { id, change } = await writeOfficeBooking(getTime('18:00'), getTime('19:00'), { unitId: member.unitId });
+
+    await runTrigger('onBookingWritten', change);
+
+    expect(await listNotifications(id)).toEqual([]);
+  });
+
+  test('a decision on a booking without a booker notifies every member of the unit', async () => {
+    const { member, writeOfficeBooking } = await createFacilityWithMember();
+    await createMember(member);
+    const fields = { unitId: member.unitId, status: 'pending' };
+    const { id, path } = await writeOfficeBooking(getTime('18:00'), getTime('19:00'), fields);
+
+    await runTrigger('onBookingWritten', await writeDocument(path, { status: 'approved' }));
+
+    expect(await listNotifications(id)).toHaveLength(2);
+  });
+
+  test('a decision on an imported booking notifies nobody', async () => {
+    const { bookSlot } = await createFacilityWithMember();
+    const { id, path } = await bookSlot(getTime('18:00'));
+
+    await runTrigger('onBookingWritten', await writeDocument(path, { status: 'approved', isImported: true }));
+
+    expect(await listNotifications(id)).toEqual([]);
+  });
+
   test('an approval delivered after the cancellation notifies nobody', async () => {
     const { member, bookSlot } = await createFacilityWithMember();
     const { id, path } = await bookSlot(getTime('18:00'));

@@ -90,6 +90,15 @@ describe('auto-hide', () => {
     expect(await readDocument(post.path)).toMatchObject({ hidden: false });
   });
 
+  test('three reports do not hide a comment', async () => {
+    const { author, post } = await createPost();
+    const comment = await createContent('comments', author, { postId: post.id });
+
+    for (const reporterId of ['a', 'b', 'c']) await reportContent('comment', comment, reporterId);
+
+    expect(await readDocument(comment.path)).toMatchObject({ hidden: false });
+  });
+
   test.each(['reviewedAt', 'reporterId'])('reports with a null %s count', async (field) => {
     const { post } = await createPost();
     for (const report of await reportPost(post, 2)) await writeDocument(report.path, { [field]: null });
@@ -232,6 +241,16 @@ describe('office messages', () => {
       expect(await listNotifications(chatId)).toEqual([]);
     },
   );
+
+  test('a message in the room notifies nobody', async () => {
+    const member = await createMember();
+    const chatId = getRoomChatId(member.projectId);
+    const message = await createContent(`chats/${chatId}/messages`, member, { senderType: 'office' });
+
+    await runTrigger('onMessageWritten', message.change);
+
+    expect(await listNotifications(chatId)).toEqual([]);
+  });
 
   test('a resident who has left is not notified', async () => {
     const { member, chatId, writeMessage } = await createOfficeChat();

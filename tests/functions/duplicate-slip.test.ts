@@ -3,6 +3,7 @@ import QRCode from 'qrcode';
 import sharp from 'sharp';
 
 import { getSlipFingerprint } from '../../functions/src/bills/slip-fingerprint';
+import { createResidentWithHome, getDocument, office, reportPayment } from '../support';
 import { allowConsoleMessage } from '../support/console-guard';
 import { readDocument } from './support/documents';
 import { createMember, createNeighbour, type Member } from './support/members';
@@ -172,4 +173,15 @@ describe('submission', () => {
 
     expect(await readDuplicateIds(report)).toEqual([]);
   });
+});
+
+// Jest replaces import() with require(), and a failure to load the decoder would only be logged.
+test('the bundled function loads the decoder and reads the bank reference', async () => {
+  const resident = await createResidentWithHome();
+  const invoice = await office.issueInvoice({ unitId: resident.unitId, isImported: true });
+  const slipKey = await resident.uploadMedia({ kind: 'slip', membershipId: resident.membershipId, content: slip });
+
+  const { reportId } = await reportPayment(resident, { invoiceIds: [invoice.id], slipKey });
+
+  expect(await getDocument(`slipChecks/${reportId}`)).toMatchObject({ fingerprint: BANK_FINGERPRINT });
 });

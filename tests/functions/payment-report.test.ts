@@ -3,7 +3,7 @@ import { DAY_MS, MINUTE_MS } from '@chaikha/domain';
 import { allowConsoleMessage } from '../support/console-guard';
 import { createSlipJpeg } from '../support/images';
 import { findDocuments, readDocument, removeDocument, writeDocument } from './support/documents';
-import { blobs } from './support/handlers';
+import { blobs, blobStore } from './support/handlers';
 import { createMember, createNeighbour } from './support/members';
 import { decideReport, submitReport } from './support/payment-reports';
 import { createInvoice } from './support/records';
@@ -142,6 +142,18 @@ describe('retries and races', () => {
     const report = await submitReport(member, { invoiceIds });
 
     await expectRefusal(submitReport(await createMember(member), report.input), 'id_conflict');
+  });
+
+  test('a sign-out while the slip is being read creates no report', async () => {
+    const { member, invoiceIds } = await createMemberWithInvoice();
+    jest.spyOn(blobStore, 'read').mockImplementationOnce(async (key) => {
+      await removeDocument(`sessions/${member.sessionId}`);
+      return blobs.get(key);
+    });
+
+    await expectRefusal(submitReport(member, { invoiceIds }), 'session_ended');
+
+    expect(await findDocuments('paymentReports', 'unitId', member.unitId)).toEqual([]);
   });
 
   test('an owner and a tenant who report one invoice at once create one report', async () => {

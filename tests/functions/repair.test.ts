@@ -181,6 +181,15 @@ describe('onRepairRequestWritten', () => {
     expect(await listNotifications(repairId)).toEqual([]);
   });
 
+  test('a change to an imported request notifies nobody', async () => {
+    const { repairId, path, setStatus } = await requestRepair(await createMember());
+    await writeDocument(path, { isImported: true });
+
+    await runTrigger('onRepairRequestWritten', await setStatus('done'));
+
+    expect(await listNotifications(repairId)).toEqual([]);
+  });
+
   test('an occupant who moved in after the request is not notified', async () => {
     const { member, repairId, setStatus } = await requestRepair(await createMember());
     await addMembership(createId(), member, new Date(Date.now() + DAY_MS));

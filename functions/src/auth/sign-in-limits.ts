@@ -52,7 +52,7 @@ export function reserveCodeRequest(limits: SignInLimits, email: string, request:
   });
 }
 
-/** Removes `request` from the address's log. The network's count stays, which bounds mail to undeliverable addresses. */
+/** Removes `request` from the address's log. The network's count stays, which bounds the failed deliveries. */
 export async function releaseCodeRequest(email: string, request: CodeRequest): Promise<void> {
   await getAddressRecords(email).requestLog.update({ requests: FieldValue.arrayRemove(request) });
 }

@@ -21,7 +21,7 @@ function markOverdueInvoices(currentTime: Date): Promise<void> {
   );
 }
 
-/** Applies the decisions that their trigger dropped because of a malformed document, once the office has repaired it. */
+/** Applies the decisions that their trigger skipped because of a malformed document, once that has been corrected. */
 function applyMissedDecisions(currentTime: Date): Promise<void> {
   return processEachDocument(firestore.collection('invoices').where('status', '==', 'pending'), async (invoice) => {
     const reportId = documentIdSchema.parse(invoice.get('activeReportId'));

@@ -4,7 +4,7 @@ import { computeHash } from '../core/hash';
 
 /** Checked against the image header before decoding. The app uploads at most 3,000,000 pixels. */
 const MAX_INPUT_PIXEL_COUNT = 16_000_000;
-/** The larger size resolves the small QR of a photographed slip. Above it, jsQR spends many seconds on a noisy image. */
+/** The larger size resolves the small QR of a photographed slip. Above it, jsQR takes seconds on a noisy image. */
 const SCAN_SIDE_LENGTHS = [1000, 1400];
 
 async function parseBankReference(payload: string): Promise<string | null> {

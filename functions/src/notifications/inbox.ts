@@ -28,7 +28,7 @@ interface UnitNotificationContent extends NotificationContent {
   isRecipient?: (membership: Membership) => boolean;
 }
 
-/** Returns one line of at most MAX_TITLE_LENGTH graphemes, so that truncation never splits a Thai cluster or an emoji. */
+/** Returns one line of at most MAX_TITLE_LENGTH graphemes, so that no Thai cluster or emoji is split. */
 function formatTitle(text: string): string {
   const line = text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
   let graphemeCount = 0;

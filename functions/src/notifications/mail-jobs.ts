@@ -23,7 +23,7 @@ const MAX_JOB_AGE_MS = 12 * HOUR_MS;
 /** Nodemailer's error for an address that the SMTP server refuses permanently. */
 const refusedAddressErrorSchema = z.object({ code: z.literal('EENVELOPE'), responseCode: z.number().min(500) });
 
-/** Returns false when the job is finished or expired. Throws while another run holds the lease, which causes a retry. */
+/** Returns false when the job is finished or expired. Throws while another run holds the lease, to cause a retry. */
 function acquireLease(jobReference: DocumentReference, currentTime: Date): Promise<boolean> {
   return firestore.runTransaction(async (transaction) => {
     const job = await transaction.get(jobReference);

@@ -70,7 +70,7 @@ export async function createResident({ projectId = PROJECT_ID, unitId = UNIT_ID,
   };
 }
 
-/** Loads firestore.rules into a Firebase project of the test file's own, in which no trigger fires, and fills `actors`. */
+/** Loads firestore.rules into a project of the test file's own, in which no trigger fires, and fills `actors`. */
 export function setUpEstate(): void {
   beforeAll(async () => {
     // The SDK logs every denied write.
