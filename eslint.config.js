@@ -22,10 +22,11 @@ const importZones = [
   { target: ['./domain'], from: ['./src', './app', './functions'] },
   { target: ['./functions'], from: ['./src', './app'] },
   { target: ['./app', './src'], from: ['./functions'] },
-  { target: ['./src/session'], from: ['./src/features'] },
+  { target: ['./src/features'], from: ['./src/shell'] },
+  { target: ['./src/session'], from: ['./src/features', './src/shell'] },
   {
     target: ['api', 'services', 'store', 'components', 'theme', 'i18n'].map((name) => `./src/${name}`),
-    from: ['./src/features', './src/session'],
+    from: ['./src/features', './src/session', './src/shell'],
   },
   {
     target: ['./app', ...['api', 'components', 'features', 'session', 'store'].map((name) => `./src/${name}`)],
@@ -73,7 +74,17 @@ module.exports = defineConfig([
   {
     files: ['index.tsx', '{app,src,domain/src}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-properties': ['error', ...HERMES_UNSUPPORTED_METHODS] },
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...HERMES_UNSUPPORTED_METHODS,
+        {
+          object: 'router',
+          property: 'push',
+          message: 'A double tap would open the screen twice; use router.navigate.',
+        },
+      ],
+    },
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },
