@@ -3,6 +3,9 @@ import { Text } from 'react-native-paper';
 
 import { type ColorName, MAX_FONT_SCALE, type TextVariant, typography, useColors } from '@/theme';
 
+/** As in the system's own type styles, large text grows less: at the limit, no heading is smaller than a section's. */
+const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = { amount: 1.5, screenTitle: 1.5, title: 1.7 };
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -13,7 +16,7 @@ export function AppText({ variant = 'body', color = 'text', align, style, childr
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       // React Native maps aria-live on a View only.
       accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       {...props}

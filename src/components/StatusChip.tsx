@@ -21,7 +21,7 @@ export function StatusChip({ label, tone }: { label: string; tone: Tone }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', flexShrink: 1 },
   chip: {
     flexDirection: 'row',
     flexShrink: 1,

@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme';
 
 import { AppText } from './AppText';
-import { Icon } from './Icon';
 import { Card } from './layout/Card';
+import { IconLine } from './layout/IconLine';
 
 const STEP_ICONS = {
   done: { name: 'checkmark-circle', color: 'success' },
@@ -22,24 +22,17 @@ export function Timeline({ steps }: { steps: TimelineStep[] }) {
   return (
     <Card style={styles.card}>
       {steps.map(({ state, title, detail }, index) => (
-        <View key={index} style={styles.step}>
-          <Icon {...STEP_ICONS[state]} size={24} />
-          <View style={styles.text}>
-            <AppText variant="bodyStrong">{title}</AppText>
-            {detail ? (
-              <AppText variant="caption" color="muted">
-                {detail}
-              </AppText>
-            ) : null}
-          </View>
-        </View>
+        <IconLine key={index} icon={{ ...STEP_ICONS[state], size: 24 }}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          {detail ? (
+            <AppText variant="caption" color="muted">
+              {detail}
+            </AppText>
+          ) : null}
+        </IconLine>
       ))}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: spacing.lg },
-  step: { flexDirection: 'row', gap: spacing.md },
-  text: { flex: 1 },
-});
+const styles = StyleSheet.create({ card: { gap: spacing.lg } });

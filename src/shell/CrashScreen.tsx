@@ -6,7 +6,7 @@ import { ScrollView } from 'react-native';
 
 import { EmptyState } from '@/components';
 import { useRuntime } from '@/session';
-import { createStyles } from '@/theme';
+import { createStyles, spacing } from '@/theme';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
@@ -35,5 +35,5 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
 }
 
 const useStyles = createStyles((colors) => ({
-  screen: { flexGrow: 1, justifyContent: 'center', backgroundColor: colors.page },
+  screen: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg, backgroundColor: colors.page },
 }));

@@ -27,7 +27,7 @@ export const typography = {
 
 /** The limit on the phone's font scale for content. */
 export const MAX_FONT_SCALE = 2;
-/** The limit for text in the header, which does not scroll away. */
+/** The limit for text in the header and the Offline banner, which do not scroll away. */
 export const MAX_HEADER_FONT_SCALE = 1.4;
 
 export type TextVariant = keyof typeof typography;

@@ -13,7 +13,7 @@ import {
   SLIP_JPEG_PATH,
   waitForSignInCode,
 } from '../support';
-import { captureStates, chooseFiles, openRoute, type Scenario, signIn } from '../support/browser';
+import { allowConsoleMessage, captureStates, chooseFiles, openRoute, type Scenario, signIn } from '../support/browser';
 import { createPosts } from '../support/community';
 
 const COMMIT_URL = '**/documents:commit*';
@@ -34,6 +34,8 @@ async function captureSubmission(
   { page, t, saveScreenshot, saveToastScreenshot }: Scenario,
   { name, url, submit, retry = submit, doneMessage }: Submission,
 ) {
+  // Firestore's Lite SDK logs a dropped request.
+  allowConsoleMessage(page, /RPC_ERROR HTTP error has no status|RPC 'Commit' \w+ failed/);
   const [route] = await Promise.all([new Promise<Route>((resolve) => page.route(url, resolve)), submit()]);
   await saveScreenshot(`${name}-submitting`, { isLoading: true });
 

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { type ColorName, radius, size, spacing, useColors } from '@/theme';
+import { type ColorName, size, spacing, useColors } from '@/theme';
 
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
@@ -70,7 +70,7 @@ export function Button({ label, onPress, variant = 'primary', icon, isDisabled =
     >
       {isBusy && (
         <View aria-hidden>
-          <ActivityIndicator size={18} color={colors[foreground]} />
+          <ActivityIndicator size={20} color={colors[foreground]} />
         </View>
       )}
       {!isBusy && icon && <Icon name={icon} size={19} color={foreground} />}
@@ -91,7 +91,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
-    borderRadius: radius.full,
+    // A pill for one line at any font scale; a full radius would cut into a label of two lines.
+    borderRadius: 32,
   },
   compact: { minHeight: size.touchTarget },
   label: { flexShrink: 1 },

@@ -12,19 +12,19 @@ interface ChoiceRowProps {
   role: keyof typeof ICONS;
   title: string;
   subtitle?: string;
-  trailing?: ReactNode;
+  accessory?: ReactNode;
   isChecked: boolean;
   onPress(): void;
 }
 
-export function ChoiceRow({ role, isChecked, trailing = null, ...props }: ChoiceRowProps) {
+export function ChoiceRow({ role, isChecked, ...props }: ChoiceRowProps) {
   const icon = ICONS[role][isChecked ? 'checked' : 'unchecked'];
   return (
     <ListRow
       {...props}
       accessibility={{ role, 'aria-checked': isChecked }}
       leading={<Icon name={icon} size={24} color={isChecked ? 'link' : 'fieldBorder'} />}
-      trailing={trailing}
+      trailing={null}
     />
   );
 }

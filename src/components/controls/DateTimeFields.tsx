@@ -55,7 +55,7 @@ export function DateTimeFields({ labels, value, minimumDate, maximumDate, error,
             Keyboard.dismiss();
             setOpenMode(mode);
           }}
-          style={[fieldStyles.box, !!error && fieldStyles.invalidBox]}
+          style={[fieldStyles.box, styles.box, !!error && fieldStyles.invalidBox]}
         >
           <Icon name={mode === 'date' ? 'calendar-outline' : 'time-outline'} size={20} color="text" />
           <AppText>{text}</AppText>
@@ -89,6 +89,7 @@ export function DateTimeFields({ labels, value, minimumDate, maximumDate, error,
 const styles = StyleSheet.create({
   container: { gap: spacing.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  box: { paddingVertical: spacing.sm },
   date: { flexGrow: 2 },
   time: { flexGrow: 1 },
 });

@@ -1,11 +1,13 @@
 import { useWindowDimensions, View } from 'react-native';
 
-import { createStyles, radius, size, spacing } from '@/theme';
+import { createStyles, size, spacing } from '@/theme';
 
 import { AppText } from '../AppText';
 import { Touchable } from './Touchable';
 
 const MIN_MULTI_WORD_TAB_WIDTH = 80;
+const TAB_RADIUS = 26;
+const TRACK_PADDING = 3;
 
 interface SegmentedTabsProps<Value> {
   options: { value: Value; label: string }[];
@@ -53,8 +55,8 @@ const useStyles = createStyles((colors) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    padding: 3,
-    borderRadius: size.touchTarget / 2 + 3,
+    padding: TRACK_PADDING,
+    borderRadius: TAB_RADIUS + TRACK_PADDING,
     backgroundColor: colors.track,
   },
   tab: {
@@ -64,7 +66,8 @@ const useStyles = createStyles((colors) => ({
     minHeight: size.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
-    borderRadius: radius.full,
+    paddingVertical: 2,
+    borderRadius: TAB_RADIUS,
   },
   crowdedTab: { flexBasis: 'auto', paddingHorizontal: 6 },
   selectedTab: { backgroundColor: colors.primary },

@@ -26,7 +26,7 @@ export function EmptyState({ icon, tone = 'info', title, message, action }: Empt
       <AppText role="heading" variant="title" align="center">
         {title}
       </AppText>
-      <AppText color="muted" align="center">
+      <AppText color="muted" align="center" style={styles.message}>
         {message}
       </AppText>
       {action && <Button variant="secondary" {...action} style={styles.action} />}
@@ -35,8 +35,15 @@ export function EmptyState({ icon, tone = 'info', title, message, action }: Empt
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: 56 },
+  container: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingTop: 72,
+    paddingBottom: 40,
+  },
   illustration: { padding: 14, marginBottom: spacing.md },
   halo: { position: 'absolute', inset: 0, borderRadius: radius.full, opacity: 0.5 },
+  message: { maxWidth: 300 },
   action: { marginTop: spacing.lg, paddingHorizontal: spacing.xxl },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useErrorMessage } from '@/i18n';
-import { radius, spacing, type Tone, TONES, useColors } from '@/theme';
+import { breakpoint, radius, spacing, type Tone, TONES, useColors } from '@/theme';
 
 import { AppText } from '../AppText';
 import { Button } from '../controls/Button';
@@ -27,7 +27,7 @@ interface NoticeProps {
 export function Notice({ tone, title, message, action }: NoticeProps) {
   const { foreground, background } = TONES[tone];
   const backgroundColor = useColors()[background];
-  const isActionInline = !useIsCompactLayout();
+  const isActionInline = !useIsCompactLayout(breakpoint.smallPhone);
   const isError = tone === 'error';
   useAnnouncement(isError ? [title, message].filter(Boolean).join('. ') : undefined);
   return (

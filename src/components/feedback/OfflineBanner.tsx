@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useIsOnline } from '@/api';
 import { useCurrentTime, useDateFormatter } from '@/i18n';
-import { createStyles, spacing } from '@/theme';
+import { createStyles, MAX_HEADER_FONT_SCALE, spacing } from '@/theme';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -15,7 +15,13 @@ function LastUpdate({ updatedAt }: { updatedAt: number }) {
   const clockTime = formatClockTime(updatedAt);
   const isToday = getDateKey(updatedAt) === getDateKey(useCurrentTime());
   const time = isToday ? clockTime : t('common.dayAndTime', { day: formatShortDate(updatedAt), time: clockTime });
-  return <AppText variant="caption" color="onHeader">{`· ${t('common.offline.lastUpdated', { time })}`}</AppText>;
+  return (
+    <AppText
+      variant="caption"
+      color="onHeader"
+      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+    >{`· ${t('common.offline.lastUpdated', { time })}`}</AppText>
+  );
 }
 
 export function OfflineBanner({ updatedAt }: { updatedAt?: number }) {
@@ -25,7 +31,7 @@ export function OfflineBanner({ updatedAt }: { updatedAt?: number }) {
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={16} color="onHeader" />
-      <AppText variant="captionStrong" color="onHeader">
+      <AppText variant="captionStrong" color="onHeader" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
         {t('common.offline.label')}
       </AppText>
       {updatedAt !== undefined && <LastUpdate updatedAt={updatedAt} />}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type QueryResult, useIsOnline } from '@/api';
 import { useErrorMessage } from '@/i18n';
 
-import { ScrollContent } from '../layout/ScreenFrame';
+import { CanOverlapHeaderContext, ScrollContent } from '../layout/ScreenFrame';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 import { SkeletonDetail } from './Skeleton';
@@ -37,11 +37,16 @@ export function QueryPlaceholder({ query, skeleton }: { query: QueryResult<unkno
   );
 }
 
-/** Shown above cached data whose listener has failed. */
+/** Whether `query` has cached data whose listener has failed. */
+export function isStale({ error, data }: QueryResult<unknown>): boolean {
+  return error !== null && data !== undefined;
+}
+
+/** Shown above stale data. */
 export function StaleDataNotice({ query }: { query: QueryResult<unknown> }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  if (!query.error || query.data === undefined) return null;
+  if (!isStale(query)) return null;
   return (
     <Notice
       tone="warning"
@@ -76,10 +81,12 @@ export function QueryContent<Data>({ query, skeleton = <SkeletonDetail />, child
   const { data } = query;
   return (
     <ScrollContent>
-      {data === undefined && <QueryPlaceholder query={query} skeleton={skeleton} />}
-      {data === null && <GoneState />}
-      {data !== undefined && data !== null && children?.(data)}
       <StaleDataNotice query={query} />
+      <CanOverlapHeaderContext value={!isStale(query)}>
+        {data === undefined && <QueryPlaceholder query={query} skeleton={skeleton} />}
+        {data === null && <GoneState />}
+        {data !== undefined && data !== null && children?.(data)}
+      </CanOverlapHeaderContext>
     </ScrollContent>
   );
 }

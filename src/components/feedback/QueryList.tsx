@@ -10,7 +10,7 @@ import { spacing } from '@/theme';
 import { CardSegment } from '../layout/Card';
 import { useContentPadding } from '../layout/ScreenFrame';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
-import { QueryPlaceholder, StaleDataNotice } from './QueryContent';
+import { isStale, QueryPlaceholder, StaleDataNotice } from './QueryContent';
 import { SkeletonRows } from './Skeleton';
 
 interface QueryListProps<Item> {
@@ -22,7 +22,7 @@ interface QueryListProps<Item> {
   empty: EmptyStateProps;
   skeleton?: ReactNode;
   /** Extra space under the last row, for a floating button. */
-  bottomSpace?: number;
+  bottomPadding?: number;
 }
 
 /** A virtualised list in every state of `query`, which loads the next page near its end. */
@@ -47,7 +47,7 @@ export function QueryList<Item extends Row>({ query, renderItem, layout = 'group
         );
       }}
       ListHeaderComponent={
-        <View style={[styles.header, (!!props.header || !!query.error) && styles.separateRow]}>
+        <View style={[styles.header, (!!props.header || isStale(query)) && styles.separateRow]}>
           {props.header}
           <StaleDataNotice query={query} />
         </View>
@@ -60,7 +60,7 @@ export function QueryList<Item extends Row>({ query, renderItem, layout = 'group
         )
       }
       ListFooterComponent={
-        <View style={{ paddingBottom: props.bottomSpace }}>
+        <View style={{ paddingBottom: props.bottomPadding }}>
           {loadMore && items.length > 0 && (
             <ActivityIndicator aria-label={t('common.loading')} style={styles.spinner} />
           )}

@@ -5,6 +5,7 @@ import { type DimensionValue, StyleSheet, View } from 'react-native';
 import { type ColorName, radius, spacing, useColors } from '@/theme';
 
 import { Card, RowCard } from '../layout/Card';
+import { HeaderOverlap } from '../layout/ScreenFrame';
 
 export function SkeletonBar(props: { width: DimensionValue; height?: number; color?: ColorName }) {
   const { width, height = 14, color = 'track' } = props;
@@ -25,42 +26,43 @@ interface SkeletonRowsProps {
   rowCount?: number;
   /** The size of the square at the start of each row; 0 for none. */
   leadingSize?: number;
+  /** As in QueryList. */
+  layout?: 'grouped' | 'separate';
 }
 
-function SkeletonRowCard({ rowCount = 4, leadingSize = 0 }: SkeletonRowsProps) {
-  return (
-    <RowCard>
-      {Array.from({ length: rowCount }, (_, index) => (
-        <View key={index} style={styles.row}>
-          {leadingSize > 0 && <SkeletonBar width={leadingSize} height={leadingSize} />}
-          <View style={styles.lines}>
-            <SkeletonBar width={index % 2 === 0 ? '60%' : '48%'} />
-            <SkeletonBar width="36%" height={10} />
-          </View>
-        </View>
-      ))}
-    </RowCard>
-  );
+function SkeletonRowCards({ rowCount = 4, leadingSize = 0, layout = 'grouped' }: SkeletonRowsProps) {
+  const rows = Array.from({ length: rowCount }, (_, index) => (
+    <View key={index} style={styles.row}>
+      {leadingSize > 0 && <SkeletonBar width={leadingSize} height={leadingSize} />}
+      <View style={styles.lines}>
+        <SkeletonBar width={index % 2 === 0 ? '60%' : '48%'} />
+        <SkeletonBar width="36%" height={10} />
+      </View>
+    </View>
+  ));
+  return layout === 'grouped' ? <RowCard>{rows}</RowCard> : rows.map((row) => <RowCard key={row.key}>{row}</RowCard>);
 }
 
 export function SkeletonRows(props: SkeletonRowsProps) {
   return (
     <SkeletonGroup>
-      <SkeletonRowCard {...props} />
+      <SkeletonRowCards {...props} />
     </SkeletonGroup>
   );
 }
 
 export function SkeletonDetail() {
   return (
-    <SkeletonGroup>
-      <Card style={styles.group}>
-        <SkeletonBar width="30%" />
-        <SkeletonBar width="55%" height={32} />
-        <SkeletonBar width="40%" height={10} />
-      </Card>
-      <SkeletonRowCard rowCount={3} />
-    </SkeletonGroup>
+    <HeaderOverlap>
+      <SkeletonGroup>
+        <Card style={styles.group}>
+          <SkeletonBar width="30%" />
+          <SkeletonBar width="55%" height={32} />
+          <SkeletonBar width="40%" height={10} />
+        </Card>
+        <SkeletonRowCards rowCount={3} />
+      </SkeletonGroup>
+    </HeaderOverlap>
   );
 }
 

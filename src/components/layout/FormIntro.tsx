@@ -21,7 +21,7 @@ export function FormIntro({ icon, tone, title, message }: FormIntroProps) {
       <AppText role="heading" variant="screenTitle" align="center" style={styles.title}>
         {title}
       </AppText>
-      <AppText color="muted" align="center">
+      <AppText color="muted" align="center" style={styles.message}>
         {message}
       </AppText>
     </View>
@@ -31,4 +31,5 @@ export function FormIntro({ icon, tone, title, message }: FormIntroProps) {
 const styles = StyleSheet.create({
   intro: { alignItems: 'center', gap: spacing.sm, paddingTop: 20, paddingBottom: spacing.sm },
   title: { marginTop: spacing.xs },
+  message: { maxWidth: 320 },
 });

@@ -1,22 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/theme';
+import { breakpoint, spacing } from '@/theme';
 
 import { AppText } from '../AppText';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 
 /** A row of a RowCard. Both texts are selectable, so that a foreign resident can translate them. */
 export function LabeledValue({ label, value, isStrong = false }: { label: string; value: string; isStrong?: boolean }) {
+  const isInline = !useIsCompactLayout(breakpoint.largeText);
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isInline && styles.inlineRow]}>
       <AppText
         selectable
         variant={isStrong ? 'bodyStrong' : 'body'}
         color={isStrong ? 'text' : 'muted'}
-        style={styles.label}
+        style={isInline && styles.inlineLabel}
       >
         {label}
       </AppText>
-      <AppText selectable variant="bodyStrong" align="right" style={styles.value}>
+      <AppText selectable variant="bodyStrong" style={isInline && styles.inlineValue}>
         {value}
       </AppText>
     </View>
@@ -24,7 +26,8 @@ export function LabeledValue({ label, value, isStrong = false }: { label: string
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: 14 },
-  label: { flex: 1 },
-  value: { maxWidth: '70%' },
+  row: { paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  inlineRow: { flexDirection: 'row', gap: spacing.md },
+  inlineLabel: { flex: 1 },
+  inlineValue: { maxWidth: '70%', textAlign: 'right' },
 });

@@ -73,13 +73,17 @@ export function ScrollContent({ children }: { children: ReactNode }) {
   );
 }
 
-/** Wraps the first card of the content so that it overlaps the header band, unless the Offline banner is between. */
+/** False where something precedes the first card. */
+export const CanOverlapHeaderContext = createContext(true);
+
+/** Wraps the first card of the content so that it overlaps the header band, unless a banner or a notice is between. */
 export function HeaderOverlap({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  const isOnline = useIsOnline();
+  const canOverlap = use(CanOverlapHeaderContext);
+  const isOverlapping = useIsOnline() && canOverlap;
   return (
-    <View style={isOnline && styles.overlap}>
-      {isOnline && <View style={styles.overlapBand} />}
+    <View style={isOverlapping && styles.overlap}>
+      {isOverlapping && <View style={styles.overlapBand} />}
       {children}
     </View>
   );
@@ -98,7 +102,7 @@ const useStyles = createStyles((colors) => ({
   body: { flex: 1 },
   column: { flexGrow: 1, gap: spacing.md },
   footer: {
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     borderTopWidth: 1,

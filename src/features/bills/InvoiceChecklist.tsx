@@ -22,7 +22,7 @@ export function InvoiceChecklist({ invoices, selectedIds, getSubtitle, onChange 
             role="checkbox"
             title={formatPeriod(invoice.period)}
             subtitle={getSubtitle?.(invoice)}
-            trailing={<AppText variant="bodyStrong">{formatBaht(calculateRemainingSatang(invoice))}</AppText>}
+            accessory={<AppText variant="bodyStrong">{formatBaht(calculateRemainingSatang(invoice))}</AppText>}
             isChecked={isChecked}
             onPress={() =>
               onChange(isChecked ? selectedIds.filter((id) => id !== invoice.id) : [...selectedIds, invoice.id])

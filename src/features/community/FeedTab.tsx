@@ -39,7 +39,7 @@ export function FeedTab() {
           title: t('community.feed.emptyTitle'),
           message: t('community.feed.emptyMessage'),
         }}
-        bottomSpace={size.control}
+        bottomPadding={size.control}
       />
       <Button
         icon="create-outline"

@@ -10,7 +10,7 @@ import { HomeSwitcher } from '@/features/memberships';
 import { LatestAnnouncements } from '@/features/news';
 import { useCurrentTime } from '@/i18n';
 import { useHome, useSession } from '@/session';
-import { createStyles, radius, spacing } from '@/theme';
+import { createStyles, MAX_HEADER_FONT_SCALE, radius, spacing } from '@/theme';
 
 import { ActivityCard } from './ActivityCard';
 import { HomeSummary } from './HomeSummary';
@@ -51,9 +51,15 @@ export function DashboardScreen() {
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.overscroll} />
         <View style={styles.hero}>
-          <SkyGradient bottomColor="heroMiddle" />
+          <SkyGradient bottomColor="heroBottom" />
           <Skyline style={styles.skyline} />
-          <AppText role="heading" variant="title" color="onHeader" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant="title"
+            color="onHeader"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {t(`dashboard.greeting.${dayPeriod}`, { name: user.displayName.split(' ')[0] })}
           </AppText>
         </View>
@@ -88,6 +94,6 @@ const useStyles = createStyles((colors) => ({
     borderBottomLeftRadius: radius.hero,
     borderBottomRightRadius: radius.hero,
   },
-  skyline: { top: 0, opacity: 0.45 },
+  skyline: { top: 0, opacity: 0.6 },
   cards: { gap: spacing.md, marginTop: -HERO_OVERLAP, paddingHorizontal: spacing.lg },
 }));

@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     rowGap: spacing.md,
     marginTop: spacing.xs,
-    marginHorizontal: -spacing.sm,
+    marginHorizontal: -spacing.xs,
   },
   badgeAnchor: { position: 'absolute', top: 0, width: TILE_SIZE },
   shortcut: { flexGrow: 1, alignItems: 'center', gap: spacing.xs },

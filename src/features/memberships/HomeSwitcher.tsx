@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { AppText, Button, Icon, ListRow, Sheet, Touchable } from '@/components';
 import { formatHomeName, useHome, useSession } from '@/session';
 import { homeSelected, useClientDispatch } from '@/store';
-import { createStyles, radius, size, spacing } from '@/theme';
+import { createStyles, MAX_HEADER_FONT_SCALE, radius, size, spacing } from '@/theme';
 
 interface HomeSwitcherProps {
   /** `pill` on Home's hero; `subtitle` under a tab's title. */
@@ -28,7 +28,7 @@ export function HomeSwitcher({ variant, HomeSummary }: HomeSwitcherProps) {
     variant: isPill ? 'bodyStrong' : 'caption',
     color: isPill ? 'onWhite' : 'onHeaderMuted',
     numberOfLines: 1,
-    maxFontSizeMultiplier: 1.4,
+    maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE,
   } as const;
 
   function selectHome(home: Membership) {

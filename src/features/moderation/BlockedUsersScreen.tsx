@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, Avatar, Button, DetailScreen, ListRow, QueryList, SkeletonRows, useToast } from '@/components';
 import { blockChangeQueued, useClientDispatch } from '@/store';
+import { breakpoint } from '@/theme';
 
 import { useBlocks } from './blocks';
 
@@ -21,7 +22,8 @@ function BlockedUserRow({ block: { blockedId, blockedName } }: { block: Block })
     <ListRow
       leading={<Avatar name={name} />}
       title={name}
-      trailing={
+      minInlineWidth={breakpoint.smallPhone}
+      accessory={
         <Button
           variant="secondary"
           isCompact

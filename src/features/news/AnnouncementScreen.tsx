@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { AppText, Card, IconTile, QueryContent } from '@/components';
+import { AppText, Card, HeaderOverlap, IconTile, QueryContent } from '@/components';
 import { useDateFormatter } from '@/i18n';
 import { HomeDetailScreen } from '@/session';
 import { spacing } from '@/theme';
@@ -16,24 +16,26 @@ function AnnouncementArticle({ announcement }: { announcement: Announcement }) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useDateFormatter();
   return (
-    <Card style={styles.article}>
-      <AppText selectable role="heading" variant="title">
-        {announcement.title}
-      </AppText>
-      <View style={styles.byline}>
-        <IconTile icon={ICON_BY_ANNOUNCEMENT_TYPE[announcement.type]} size={40} isRound />
-        <View style={styles.bylineText}>
-          <AppText variant="captionStrong">{t('news.publisher')}</AppText>
-          <AppText variant="caption" color="muted">
-            {formatDayAndTime(announcement.publishedAt)}
-          </AppText>
+    <HeaderOverlap>
+      <Card style={styles.article}>
+        <AppText selectable role="heading" variant="title">
+          {announcement.title}
+        </AppText>
+        <View style={styles.byline}>
+          <IconTile icon={ICON_BY_ANNOUNCEMENT_TYPE[announcement.type]} size={40} isRound />
+          <View style={styles.bylineText}>
+            <AppText variant="captionStrong">{t('news.publisher')}</AppText>
+            <AppText variant="caption" color="muted">
+              {formatDayAndTime(announcement.publishedAt)}
+            </AppText>
+          </View>
         </View>
-      </View>
-      <Divider bold />
-      <AppText selectable style={styles.body}>
-        {announcement.body}
-      </AppText>
-    </Card>
+        <Divider bold />
+        <AppText selectable style={styles.body}>
+          {announcement.body}
+        </AppText>
+      </Card>
+    </HeaderOverlap>
   );
 }
 

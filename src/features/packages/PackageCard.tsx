@@ -1,22 +1,19 @@
 import type { Package } from '@chaikha/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Icon, IconTile, RowCard, Touchable } from '@/components';
-import { spacing } from '@/theme';
+import { Icon, IconTile, RowCard, Touchable, useIsCompactLayout } from '@/components';
+import { breakpoint, spacing } from '@/theme';
 
 import { PackageStatusChip } from './PackageStatusChip';
 import { PackageSummary } from './PackageSummary';
 import { usePackageText } from './usePackageText';
 
-const MIN_WIDE_SCREEN_WIDTH = 360;
-
 export function PackageCard({ parcel }: { parcel: Package }) {
   const { t } = useTranslation();
   const { formatCarrier } = usePackageText();
-  const { width, fontScale } = useWindowDimensions();
-  const isWideScreen = width / fontScale >= MIN_WIDE_SCREEN_WIDTH;
+  const isCompact = useIsCompactLayout(breakpoint.smallPhone);
   const isWaiting = parcel.status === 'waiting';
   const params = { packageId: parcel.id };
 
@@ -25,7 +22,7 @@ export function PackageCard({ parcel }: { parcel: Package }) {
       <View style={styles.row}>
         <Touchable onPress={() => router.navigate({ pathname: '/packages/[packageId]', params })} style={styles.link}>
           <View style={styles.summary}>
-            <PackageSummary parcel={parcel} photoSize={isWaiting && isWideScreen ? 80 : 60}>
+            <PackageSummary parcel={parcel} photoSize={isWaiting && !isCompact ? 80 : 60}>
               {isWaiting && (
                 <View style={styles.chip}>
                   <PackageStatusChip status="waiting" />

@@ -3,7 +3,17 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Button, Card, Notice, PhotoGrid, QueryContent, Timeline, type TimelineStep } from '@/components';
+import {
+  AppText,
+  Button,
+  Card,
+  HeaderOverlap,
+  Notice,
+  PhotoGrid,
+  QueryContent,
+  Timeline,
+  type TimelineStep,
+} from '@/components';
 import { useDateFormatter } from '@/i18n';
 import { HomeDetailScreen } from '@/session';
 import { spacing } from '@/theme';
@@ -24,14 +34,16 @@ function PackageDetails({ parcel }: { parcel: Package }) {
 
   return (
     <>
-      <Card style={styles.heading}>
-        <PackageStatusChip status={status} />
-        <AppText selectable role="heading" variant="screenTitle">
-          {formatCarrier(parcel)}
-        </AppText>
-        <PhotoGrid photoKeys={photoKeys} />
-        {photoKeys.length === 0 && <Notice tone="neutral" message={t('packages.detail.noPhoto')} />}
-      </Card>
+      <HeaderOverlap>
+        <Card style={styles.heading}>
+          <PackageStatusChip status={status} />
+          <AppText selectable role="heading" variant="screenTitle">
+            {formatCarrier(parcel)}
+          </AppText>
+          <PhotoGrid photoKeys={photoKeys} />
+          {photoKeys.length === 0 && <Notice tone="neutral" message={t('packages.detail.noPhoto')} />}
+        </Card>
+      </HeaderOverlap>
       <Timeline
         steps={[
           { state: 'done', title: t('packages.detail.arrived'), detail: formatDayAndTime(arrivedAt) },

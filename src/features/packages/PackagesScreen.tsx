@@ -7,7 +7,7 @@ import { useHome } from '@/session';
 import { PackageCard } from './PackageCard';
 import { useCollectedPackages, useWaitingPackages } from './queries';
 
-const SKELETON = <SkeletonRows rowCount={3} leadingSize={72} />;
+const SKELETON = <SkeletonRows rowCount={3} leadingSize={72} layout="separate" />;
 
 function WaitingList({ header }: { header: ReactNode }) {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ export function RepairGate({ children }: { children: ReactNode }) {
   if (query.data?.isRepairEnabled) return children;
 
   return (
-    <HomeDetailScreen title={t('common.appName')}>
+    <HomeDetailScreen title={t('repairs.title')}>
       <QueryContent query={query}>{() => <GoneState />}</QueryContent>
     </HomeDetailScreen>
   );

@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, RowCard, Touchable } from '@/components';
+import { AppText, Icon, RowCard, Touchable, useIsCompactLayout } from '@/components';
 import { useDateFormatter } from '@/i18n';
-import { spacing } from '@/theme';
+import { breakpoint, spacing } from '@/theme';
 
 import { LicensePlate } from './LicensePlate';
 import { VisitStatusChip } from './VisitStatusChip';
@@ -13,6 +13,7 @@ import { VisitStatusChip } from './VisitStatusChip';
 export function VehicleVisitCard({ visit }: { visit: VehicleVisit }) {
   const { t } = useTranslation();
   const { formatShortDate } = useDateFormatter();
+  const isLargeText = useIsCompactLayout(breakpoint.largeText);
   const { entryAt, exitAt } = visit;
 
   function formatExit(time: number): string {
@@ -27,7 +28,7 @@ export function VehicleVisitCard({ visit }: { visit: VehicleVisit }) {
         onPress={() => router.navigate({ pathname: '/vehicles/[visitId]', params: { visitId: visit.id } })}
         style={styles.row}
       >
-        <View style={styles.plate}>
+        <View style={[styles.plate, isLargeText && styles.largeTextPlate]}>
           <LicensePlate plate={visit.plate} />
         </View>
         <View style={[styles.times, !exitAt && styles.timeAndStatus]}>
@@ -43,6 +44,7 @@ export function VehicleVisitCard({ visit }: { visit: VehicleVisit }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   plate: { minWidth: 104, maxWidth: '48%' },
+  largeTextPlate: { minWidth: 124 },
   times: {
     flex: 1,
     flexDirection: 'row',

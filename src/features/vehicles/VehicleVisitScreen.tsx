@@ -3,7 +3,16 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, LabeledValue, Notice, PhotoGrid, QueryContent, RowCard, SectionTitle } from '@/components';
+import {
+  Card,
+  HeaderOverlap,
+  LabeledValue,
+  Notice,
+  PhotoGrid,
+  QueryContent,
+  RowCard,
+  SectionTitle,
+} from '@/components';
 import { useDateFormatter } from '@/i18n';
 import { HomeDetailScreen } from '@/session';
 import { spacing } from '@/theme';
@@ -22,10 +31,12 @@ function VisitDetails({ visit }: { visit: VehicleVisit }) {
 
   return (
     <>
-      <Card style={styles.heading}>
-        <LicensePlate plate={visit.plate} isLarge />
-        <VisitStatusChip visit={visit} />
-      </Card>
+      <HeaderOverlap>
+        <Card style={styles.heading}>
+          <LicensePlate plate={visit.plate} isLarge />
+          <VisitStatusChip visit={visit} />
+        </Card>
+      </HeaderOverlap>
       <RowCard>
         <LabeledValue label={t('vehicles.detail.entry')} value={formatDayAndTime(visit.entryAt)} />
         {visit.exitAt ? (

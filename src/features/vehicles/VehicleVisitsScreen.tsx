@@ -34,7 +34,7 @@ export function VehicleVisitsScreen() {
       <QueryList
         query={query}
         layout="separate"
-        skeleton={<SkeletonRows leadingSize={44} />}
+        skeleton={<SkeletonRows leadingSize={44} layout="separate" />}
         renderItem={(visit, previousVisit) => <VehicleVisitRow visit={visit} previousVisit={previousVisit} />}
         empty={{
           icon: 'car-outline',

@@ -38,7 +38,7 @@ export const settings = defineMessages({
       title: 'My homes',
       count_one: '{{count}} home',
       count_other: '{{count}} homes',
-      intro: 'Open a home to see who has access to it, or to leave it.',
+      intro: 'Open a home to see its people, or to leave it.',
       selected: 'Selected',
       detailTitle: 'Home details',
     },

@@ -24,8 +24,7 @@ export function HeroBalanceCard() {
     if (!query.data?.payableInvoices.length || isAccountLoading) return null;
     if (account.data) return { label: t('pay.title'), isDisabled: !isOnline, onPress: () => router.navigate('/pay') };
     return {
-      label: t('bills.reportPaymentShort'),
-      accessibilityLabel: t('bills.reportPayment'),
+      label: t('bills.reportPayment'),
       isDisabled: !isOnline,
       onPress: () => router.navigate('/report-payment'),
     };

@@ -25,7 +25,7 @@ function MonthRow({ period, invoiceCount, totalSatang, outstandingSatang }: Mont
       <ListRow
         title={formatPeriod(period)}
         subtitle={notes.filter(Boolean).join(' · ')}
-        trailing={
+        accessory={
           invoiceCount > 0 ? (
             <AppText variant="bodyStrong">{formatBaht(totalSatang)}</AppText>
           ) : (

@@ -19,7 +19,7 @@ export function InvoiceRow({ invoice }: { invoice: Invoice }) {
     <ListRow
       title={formatPeriod(invoice.period)}
       subtitle={isPartPaid ? `${dueText} · ${paidText}` : dueText}
-      trailing={
+      accessory={
         <AmountColumn baht={invoice.total}>
           <InvoiceStatusChip invoice={invoice} />
         </AmountColumn>

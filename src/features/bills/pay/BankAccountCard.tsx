@@ -27,7 +27,7 @@ export function BankAccountCard({ bankName, accountNumber, hasQr }: BankAccountC
       <ListRow
         icon="business-outline"
         title={accountNumber}
-        trailing={
+        accessory={
           <Button
             variant="text"
             label={t('pay.copy')}

@@ -20,7 +20,7 @@ export function ReceiptRow({ receipt }: { receipt: Receipt }) {
       tone="success"
       title={formatFullDate(receipt.issuedAt)}
       subtitle={receipt.number}
-      trailing={<AmountColumn baht={receipt.amount} />}
+      accessory={<AmountColumn baht={receipt.amount} />}
       onPress={() => openReceipt(receipt.id)}
     />
   );

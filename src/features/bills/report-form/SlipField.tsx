@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { Button, FieldError, ListRow, RowCard, usePhotoPicker } from '@/components';
+import { spacing } from '@/theme';
 
 import { SlipThumbnail } from '../SlipThumbnail';
 
@@ -34,12 +36,13 @@ export function SlipField({ slipKey, error, onPickStart, onChange }: SlipFieldPr
             leading={<SlipThumbnail slipKey={slipKey} />}
             title={t('paymentReports.form.slipAttached')}
             subtitle={t('paymentReports.form.tapToView')}
-            trailing={
+            accessory={
               <Button
                 variant="text"
                 label={t('paymentReports.form.replace')}
                 isLoading={picker.isProcessing}
                 onPress={startPick}
+                style={styles.replaceButton}
               />
             }
           />
@@ -62,3 +65,5 @@ export function SlipField({ slipKey, error, onPickStart, onChange }: SlipFieldPr
     </>
   );
 }
+
+const styles = StyleSheet.create({ replaceButton: { marginHorizontal: -spacing.md } });

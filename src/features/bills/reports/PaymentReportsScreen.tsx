@@ -18,7 +18,7 @@ function PaymentReportRow({ report }: { report: PaymentReport }) {
       title={report.periods.map(formatPeriod).join(', ') || t('paymentReports.detail.title')}
       titleLineCount={2}
       subtitle={formatDayAndTime(report.createdAt)}
-      trailing={
+      accessory={
         <AmountColumn baht={report.amount}>
           <ReportStatusChip status={report.status} />
         </AmountColumn>

@@ -11,6 +11,8 @@ import { createStyles, radius, spacing } from '@/theme';
 import { getWeekdayTemplate } from '../booking-format';
 
 const CELL_WIDTH = 58;
+/** Leaves part of a further day in view, which shows that the strip scrolls. */
+const MAX_CELL_SCALE = 1.7;
 
 interface DayCellProps {
   dateKey: string;
@@ -60,7 +62,7 @@ export function DayStrip({ today, lastDateKey, selectedDateKey, onSelect }: DayS
   const listRef = useRef<FlatList<number>>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  const cellWidth = CELL_WIDTH * Math.max(1, useWindowDimensions().fontScale);
+  const cellWidth = CELL_WIDTH * Math.min(Math.max(1, useWindowDimensions().fontScale), MAX_CELL_SCALE);
   const cellPitch = cellWidth + spacing.sm;
   const getDayIndex = (dateKey: string) => (getBangkokTime(dateKey) - getBangkokTime(today)) / DAY_MS;
   const dayIndexes = Array.from({ length: getDayIndex(lastDateKey) + 1 }, (_, index) => index);

@@ -40,7 +40,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
-    marginVertical: spacing.xs,
   },
   text: { flexShrink: 1 },
 });

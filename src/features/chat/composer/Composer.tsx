@@ -4,11 +4,10 @@ import { TextInput, useWindowDimensions, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { CharacterCounter, IconButton } from '@/components';
-import { createStyles, size, spacing, typography, useColors } from '@/theme';
+import { createStyles, MAX_FONT_SCALE, size, spacing, typography, useColors } from '@/theme';
 
 import type { ContentDraft, ContentInput } from './useContentDraft';
 
-const MAX_FONT_SCALE = 2;
 const MAX_INPUT_HEIGHT = 132;
 const INPUT_PADDING = 10;
 
@@ -94,6 +93,7 @@ const useStyles = createStyles((colors) => ({
     fontSize: typography.button.fontSize,
     lineHeight: typography.button.lineHeight,
     color: colors.text,
+    backgroundColor: colors.card,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

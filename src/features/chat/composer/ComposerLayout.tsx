@@ -28,7 +28,11 @@ export function ComposerLayout({ composer, hasTabBar = false, children }: Compos
     <View ref={containerRef} onLayout={measureTop} style={styles.fill}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={containerTop - bottomInset} style={styles.fill}>
         <View style={styles.fill}>{children}</View>
-        {composer ? <View style={[styles.footer, { paddingBottom: bottomInset }]}>{composer}</View> : null}
+        {composer ? (
+          <View style={[styles.footer, !hasTabBar && styles.filledFooter, { paddingBottom: bottomInset }]}>
+            {composer}
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -36,5 +40,7 @@ export function ComposerLayout({ composer, hasTabBar = false, children }: Compos
 
 const useStyles = createStyles((colors) => ({
   fill: { flex: 1 },
-  footer: { borderTopWidth: 1, borderTopColor: colors.hairline, backgroundColor: colors.card },
+  footer: { borderTopWidth: 1, borderTopColor: colors.hairline },
+  // Above the tab bar, a fill would leave gaps at the bar's rounded corners.
+  filledFooter: { backgroundColor: colors.card },
 }));

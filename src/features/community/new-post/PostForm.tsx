@@ -110,6 +110,6 @@ const styles = StyleSheet.create({
   authorText: { flex: 1 },
   fields: { gap: spacing.md },
   lockedFields: { pointerEvents: 'none' },
-  progress: { gap: spacing.xs, paddingBottom: spacing.sm },
+  progress: { gap: spacing.xs, paddingBottom: spacing.xs },
   progressBar: { height: 6, borderRadius: radius.full },
 });

@@ -5,7 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '@/api';
-import { AppText, Button, DetailScreen, formatBadgeCount, IconButton, QueryList, useToast } from '@/components';
+import {
+  AppText,
+  Button,
+  DetailScreen,
+  formatBadgeCount,
+  IconButton,
+  QueryList,
+  SkeletonRows,
+  useToast,
+} from '@/components';
 import { useSession } from '@/session';
 import { size, spacing } from '@/theme';
 
@@ -83,6 +92,7 @@ export function InboxScreen() {
             onMarkRead={handleMarkRead}
           />
         )}
+        skeleton={<SkeletonRows leadingSize={44} />}
         empty={{
           icon: 'notifications-outline',
           title: t('notifications.inbox.emptyTitle'),

@@ -35,7 +35,11 @@ export function RatingCard({ repair }: { repair: RepairRequest }) {
         <AppText role="heading" variant="section" align="center">
           {title}
         </AppText>
-        <View role="radiogroup" aria-label={title} style={[styles.stars, !isOnline && styles.offline]}>
+        <View
+          role="radiogroup"
+          aria-label={title}
+          style={[styles.stars, (!isOnline || mutation.isPending) && styles.inactive]}
+        >
           {RATINGS.map((rating) => (
             <Touchable
               key={rating}
@@ -68,6 +72,6 @@ export function RatingCard({ repair }: { repair: RepairRequest }) {
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: spacing.xs },
   stars: { flexDirection: 'row', gap: spacing.xs },
-  offline: { opacity: 0.5 },
+  inactive: { opacity: 0.5 },
   star: { width: size.touchTarget, height: size.touchTarget, alignItems: 'center', justifyContent: 'center' },
 });

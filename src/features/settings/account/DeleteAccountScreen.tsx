@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '@/api';
 import {
@@ -11,7 +11,7 @@ import {
   ConfirmationDialog,
   DetailScreen,
   ErrorNotice,
-  Icon,
+  IconLine,
   Notice,
   RowCard,
   ScrollContent,
@@ -35,10 +35,9 @@ function OutcomeCard({ outcome, lines }: { outcome: keyof typeof OUTCOME_ICONS; 
         {t(`settings.deletion.${outcome}Title`)}
       </AppText>
       {lines.map((line) => (
-        <View key={line} style={styles.line}>
-          <Icon {...OUTCOME_ICONS[outcome]} />
-          <AppText style={styles.lineText}>{line}</AppText>
-        </View>
+        <IconLine key={line} icon={OUTCOME_ICONS[outcome]}>
+          <AppText>{line}</AppText>
+        </IconLine>
       ))}
     </Card>
   );
@@ -115,8 +114,4 @@ export function DeleteAccountScreen() {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
-  line: { flexDirection: 'row', gap: spacing.md },
-  lineText: { flex: 1 },
-});
+const styles = StyleSheet.create({ card: { gap: spacing.sm } });
