@@ -56,7 +56,8 @@ const useStyles = createStyles((colors) => ({
     borderTopLeftRadius: radius.tabBar,
     borderTopRightRadius: radius.tabBar,
     backgroundColor: colors.card,
-    boxShadow: shadows.tabBar,
+    // The hairline marks the edge in the dark theme, where the shadow does not show.
+    boxShadow: `0 -1px 0 ${colors.hairline}, ${shadows.tabBar}`,
   },
   tab: { flex: 1, alignItems: 'center', paddingTop: 10 },
 }));

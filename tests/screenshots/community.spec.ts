@@ -9,6 +9,12 @@ captureScreens('feed', async ({ page, t, pressControl, saveScreenshot }) => {
   await signIn(page, DEMO_RESIDENTS[0].email);
   await pressControl('common.tabs.community', 'tab');
   await saveScreenshot('feed');
+  await page
+    .getByRole('button', { name: t('photos.view', { number: 1 }) })
+    .first()
+    .click();
+  await saveScreenshot('photo-viewer-gallery');
+  await pressControl('common.close');
 
   await page.getByRole('button', { name: t('community.comments.count', { count: 4 }) }).click();
   await saveScreenshot('post');

@@ -1,16 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { createResidentWithHome } from '../support';
-import { captureScreens, openRoute, signIn } from '../support/browser';
+import { captureScreens, openRoute, signInToHome } from '../support/browser';
 
 async function enterPin(page: Page, pin: string) {
   for (const digit of pin) await page.getByRole('button', { name: digit, exact: true }).click();
 }
 
-captureScreens('app lock', async ({ page, t, pressControl, saveScreenshot }) => {
+captureScreens('app lock', async ({ page, t, pressControl, saveScreenshot, saveToastScreenshot }) => {
   const resident = await createResidentWithHome();
-  await signIn(page, resident.email);
-  await page.getByRole('tablist').waitFor();
+  await signInToHome(page, resident.email);
   await openRoute(page, '/app-lock');
 
   // The preview's biometric prompt is a confirm dialog. Playwright dismisses the later one, on the lock screen.
@@ -21,7 +20,7 @@ captureScreens('app lock', async ({ page, t, pressControl, saveScreenshot }) => 
   await enterPin(page, '2913');
   await page.getByText(t('lock.pin.confirm')).waitFor();
   await enterPin(page, '482913');
-  await page.getByTestId('toast').waitFor();
+  await saveToastScreenshot('app-lock-done', t('lock.saved.on'));
   await saveScreenshot('app-lock');
 
   await page.reload();

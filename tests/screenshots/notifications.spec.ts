@@ -38,6 +38,15 @@ captureStates('notification states', async ({ page, t, pressControl, saveScreens
   await saveScreenshot('inbox-read');
 });
 
+captureStates('marking the inbox as read', async ({ page, t, pressControl, saveToastScreenshot }) => {
+  const resident = await createResidentWithHome();
+  await storeNotifications([buildNotification(resident)]);
+  await signIn(page, resident.email);
+  await pressControl('notifications.inbox.title');
+  await pressControl('notifications.inbox.markAllRead');
+  await saveToastScreenshot('inbox-done', t('notifications.inbox.markedAllRead'));
+});
+
 captureStates('denied alerts', async ({ page, pressControl, saveScreenshot }) => {
   await setStoredValue(page, 'alert-permission', 'denied');
   await signIn(page, (await createResidentWithHome()).email);

@@ -15,7 +15,7 @@ import {
   holdListeners,
   openRoute,
   refuseListListeners,
-  signIn,
+  signInToHome,
   waitUntilLoaded,
 } from '../support/browser';
 
@@ -86,7 +86,9 @@ const STATIC_SCREENS = Object.entries({
   'edit-name': '/edit-name',
   'delete-account': '/delete-account',
   'join-home': '/join-home',
-  'community-guidelines': '/new-post',
+  'new-post': '/new-post',
+  account: '/account',
+  privacy: '/privacy',
 });
 
 function listQueryScreens(membershipId: string) {
@@ -103,8 +105,7 @@ captureStates('first load', async ({ page, saveScreenshot }) => {
   const { email, membershipId } = await createResidentWithoutRecords();
   await holdListeners(page, 'invoices');
   await page.route(`${FUNCTIONS_URL}/listHomeMembers`, () => {});
-  await signIn(page, email);
-  await page.getByRole('tablist').waitFor();
+  await signInToHome(page, email);
 
   for (const [name, path] of listQueryScreens(membershipId)) {
     await openRoute(page, path);
@@ -114,8 +115,7 @@ captureStates('first load', async ({ page, saveScreenshot }) => {
 });
 
 captureStates('empty', async ({ page, pressControl, saveScreenshot }) => {
-  await signIn(page, (await createResidentWithoutRecords()).email);
-  await page.getByRole('tablist').waitFor();
+  await signInToHome(page, (await createResidentWithoutRecords()).email);
 
   for (const [name, path] of [...LIST_SCREENS, ['news-contacts', '/news?tab=contacts']]) {
     await openRoute(page, path);
@@ -133,8 +133,7 @@ captureStates('error of a refused list', async ({ page, t, saveScreenshot }) => 
   const { email, membershipId } = await createResidentWithoutRecords();
   await refuseListListeners(page, ['memberships']);
   await page.route(`${FUNCTIONS_URL}/listHomeMembers`, (route) => route.abort());
-  await signIn(page, email);
-  await page.getByRole('tablist').waitFor();
+  await signInToHome(page, email);
 
   for (const [name, path] of [...LIST_SCREENS, ...listAccountScreens(membershipId)]) {
     await openRoute(page, path);
@@ -149,8 +148,7 @@ captureStates('error of a refused list', async ({ page, t, saveScreenshot }) => 
 captureStates('error of a malformed document', async ({ page, t, saveScreenshot }) => {
   allowConsoleMessage(page, /^Malformed document/);
   const { email, unitId, projectId } = await createResidentWithoutRecords();
-  await signIn(page, email);
-  await page.getByRole('tablist').waitFor();
+  await signInToHome(page, email);
   // Only the fields that the rules read.
   const fields = { unitId, projectId, status: 'waiting', hidden: false, entryAt: new Date(), createdAt: new Date() };
 
@@ -171,7 +169,7 @@ captureStates('error of a malformed document', async ({ page, t, saveScreenshot 
 });
 
 captureStates('error over cached content', async ({ page, t, pressControl, saveScreenshot }) => {
-  await signIn(page, DEMO_RESIDENTS[0].email);
+  await signInToHome(page, DEMO_RESIDENTS[0].email);
   await pressControl('common.tabs.bills', 'tab');
   await waitUntilLoaded(page);
   await pressControl('common.tabs.community', 'tab');
@@ -193,7 +191,7 @@ captureStates('error over cached content', async ({ page, t, pressControl, saveS
   }
 });
 
-captureStates('offline with cached content', async ({ page, t, saveScreenshot }) => {
+captureStates('offline with cached content', async ({ page, t, pressControl, saveScreenshot }) => {
   const [membership] = await listDocuments('memberships', { unitId, role: 'owner' });
   const documentScreens = await Promise.all(
     DOCUMENT_SCREENS.map(async ({ name, path, collectionId, demoFilters }) => {
@@ -201,8 +199,10 @@ captureStates('offline with cached content', async ({ page, t, saveScreenshot })
       return [name, `${path}/${document.id}`];
     }),
   );
-  await signIn(page, DEMO_RESIDENTS[0].email);
-  await page.getByRole('tablist').waitFor();
+  await signInToHome(page, DEMO_RESIDENTS[0].email);
+  await pressControl('common.tabs.community', 'tab');
+  await pressControl('community.newPost.title');
+  await pressControl('community.guidelines.accept');
 
   const accountScreens = listAccountScreens(membership.id);
   for (const [name, path] of [
@@ -224,8 +224,7 @@ captureStates('offline with cached content', async ({ page, t, saveScreenshot })
 captureStates('offline without a cache', async ({ page, saveScreenshot }) => {
   const { email, membershipId } = await createResidentWithoutRecords();
   await holdListeners(page, 'invoices');
-  await signIn(page, email);
-  await page.getByRole('tablist').waitFor();
+  await signInToHome(page, email);
   await page.context().setOffline(true);
 
   for (const [name, path] of listQueryScreens(membershipId)) {
@@ -235,8 +234,7 @@ captureStates('offline without a cache', async ({ page, saveScreenshot }) => {
 });
 
 captureStates('gone', async ({ page, t, saveScreenshot }) => {
-  await signIn(page, (await createResidentWithoutRecords()).email);
-  await page.getByRole('tablist').waitFor();
+  await signInToHome(page, (await createResidentWithoutRecords()).email);
 
   for (const { name, path } of [...DOCUMENT_SCREENS, { name: 'home-details', path: '/homes' }]) {
     await openRoute(page, `${path}/deleted`);

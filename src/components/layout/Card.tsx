@@ -37,7 +37,7 @@ export function RowCard({ children, style }: CardProps) {
 export function CardSegment({ isFirst, isLast, children }: { isFirst: boolean; isLast: boolean; children: ReactNode }) {
   const styles = useStyles();
   return (
-    <View style={[styles.segment, isFirst && styles.firstSegment, isLast && styles.lastSegment]}>
+    <View style={[styles.segment, isFirst && styles.firstSegment, isLast ? styles.lastSegment : styles.joinedSegment]}>
       {!isFirst && <RowDivider />}
       {children}
     </View>
@@ -55,6 +55,8 @@ const useStyles = createStyles((colors) => ({
   padded: { padding: spacing.lg },
   divider: { marginHorizontal: spacing.lg },
   segment: { borderLeftWidth: 1, borderRightWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card },
+  // FlashList ignores a row's height error of up to a pixel, which would let the page show between two rows.
+  joinedSegment: { boxShadow: `0 1px 0 ${colors.card}` },
   firstSegment: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   lastSegment: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 }));

@@ -79,6 +79,8 @@ const useStyles = createStyles((colors) => ({
     width: '90%',
     maxWidth: 400,
     maxHeight: '90%',
+    borderWidth: 1,
+    borderColor: colors.hairline,
     borderRadius: radius.sheet,
     backgroundColor: colors.card,
   },

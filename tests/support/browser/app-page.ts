@@ -56,6 +56,12 @@ export async function signIn(page: Page, email: string) {
   await expect(page.getByTestId('demo-sign-in')).toBeHidden();
 }
 
+/** Also waits for the tabs, which `openRoute` needs. */
+export async function signInToHome(page: Page, email: string) {
+  await signIn(page, email);
+  await page.getByRole('tablist').waitFor();
+}
+
 /** Sets one of the localStorage keys that dev/browser reads. Call before the page loads. */
 export async function setStoredValue(page: Page, key: string, value: string) {
   await page.addInitScript((item) => localStorage.setItem(item.key, item.value), { key, value });

@@ -5,7 +5,7 @@ import { Switch } from 'react-native-paper';
 import { useIsOnline } from '@/api';
 import { AppText, IconTile, ListRow, RowCard, SectionTitle, useToast } from '@/components';
 import { useSession, useUserUpdater } from '@/session';
-import { spacing } from '@/theme';
+import { spacing, useColors } from '@/theme';
 
 import { ICON_BY_KIND } from '../appearance';
 
@@ -19,6 +19,7 @@ interface ChannelSectionProps {
 /** One switch per kind. The user document's listener shows a change at once, and reverts one that is refused. */
 export function ChannelSection({ field, kinds, title, message }: ChannelSectionProps) {
   const { t } = useTranslation();
+  const colors = useColors();
   const toast = useToast();
   const isOnline = useIsOnline();
   const updateUser = useUserUpdater();
@@ -44,6 +45,7 @@ export function ChannelSection({ field, kinds, title, message }: ChannelSectionP
             trailing={
               <Switch
                 aria-label={`${title}: ${t(`notifications.kind.${kind}`)}`}
+                color={colors.link}
                 hitSlop={spacing.md}
                 value={getChannelPreference(notificationPreferences, kind)[field]}
                 disabled={!isOnline}

@@ -1,13 +1,14 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { ThemeProvider } from 'react-native-paper';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
 
 import { THEMES } from '@/theme';
 
-import { AppText } from '../AppText';
-import { FieldError } from '../controls/Field';
-import { Notice } from './Notice';
+import { AppText, FieldError, ListRow, Notice, ToastHost } from '.';
 
 function renderWithTheme(element: ReactElement) {
   return render(<ThemeProvider theme={THEMES.light}>{element}</ThemeProvider>);
@@ -39,4 +40,25 @@ test('text with aria-live is a live region on Android', () => {
   renderWithTheme(<AppText aria-live="polite">2 of 3</AppText>);
 
   expect(screen.getByText('2 of 3')).toHaveProp('accessibilityLiveRegion', 'polite');
+});
+
+test('a toast stays above the keyboard, and lets taps through', () => {
+  jest.mocked(useKeyboardState).mockImplementation((selectState) => selectState({ height: 300 }));
+  renderWithTheme(
+    <SafeAreaInsetsContext value={{ top: 47, right: 0, bottom: 34, left: 0 }}>
+      <ToastHost />
+    </SafeAreaInsetsContext>,
+  );
+
+  act(() => Toast.show({ type: 'success', text1: 'Saved' }));
+
+  expect(screen.getByTestId('toast')).toHaveStyle({ marginBottom: 300, pointerEvents: 'none' });
+});
+
+test('a row’s title takes twice the lines with large text', () => {
+  jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 390, height: 844, scale: 3, fontScale: 2 });
+
+  renderWithTheme(<ListRow title="The kitchen tap keeps dripping" titleLineCount={1} />);
+
+  expect(screen.getByText('The kitchen tap keeps dripping')).toHaveProp('numberOfLines', 2);
 });
