@@ -17,7 +17,7 @@ function findChromium(): string {
 }
 
 export default defineConfig({
-  workers: 1,
+  workers: 2,
   timeout: 180_000,
   expect: { timeout: 45_000 },
   reporter: 'list',
@@ -34,7 +34,7 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'browser', testDir: 'tests/browser' },
+    { name: 'browser', testDir: 'tests/browser', workers: 1 },
     { name: 'screenshots', testDir: 'tests/screenshots' },
   ],
 });
