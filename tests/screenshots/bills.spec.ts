@@ -46,9 +46,9 @@ captureScreens('bills', async ({ page, t, pressControl, saveScreenshot }) => {
 
 captureStates('bill states', async ({ page, t, pressControl, saveScreenshot }) => {
   const resident = await createResidentWithHome();
+  const invoice = await office.issueInvoice({ unitId: resident.unitId });
   await signIn(page, resident.email);
   await pressControl('common.tabs.bills', 'tab');
-  const invoice = await office.issueInvoice({ unitId: resident.unitId });
   await pressControl('bills.reportPayment');
   await page.getByLabel(t('paymentReports.form.amount')).fill('1.234');
   await pressControl('paymentReports.form.submit');

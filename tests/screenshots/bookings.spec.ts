@@ -41,11 +41,10 @@ captureScreens('bookings', async ({ page, t, pressControl, saveScreenshot }) => 
 
 captureStates('booking states', async ({ page, t, pressControl, saveScreenshot }) => {
   const resident = await createResidentWithHome();
-  await signIn(page, resident.email);
-  await pressControl('dashboard.shortcuts.book');
-
   const facility = await office.createFacility({ projectId: resident.projectId, openFrom: '17:00' });
   const dateKey = addDays(getDateKey(Date.now()), 12);
+  await signIn(page, resident.email);
+  await pressControl('dashboard.shortcuts.book');
   await page.getByRole('button', { name: 'Badminton court' }).click();
   await pressControl('bookings.slots.chooseDate');
   await page.locator('input[type=date]').fill(dateKey);

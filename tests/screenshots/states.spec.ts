@@ -215,7 +215,7 @@ captureStates('offline with cached content', async ({ page, t, pressControl, sav
     await openRoute(page, path);
     await waitUntilLoaded(page);
     await page.context().setOffline(true);
-    await page.getByText(t('common.offline.label'), { exact: true }).filter({ visible: true }).waitFor();
+    await page.getByRole('status').getByText(t('common.offline.label'), { exact: true }).waitFor();
     await saveScreenshot(`${name}-offline`);
     await page.context().setOffline(false);
   }

@@ -16,12 +16,11 @@ captureScreens('vehicles', async ({ page, pressControl, saveScreenshot }) => {
 captureStates('vehicle states', async ({ page, t, pressControl, saveScreenshot }) => {
   const now = Date.now();
   const { email, unitId } = await createResidentWithHome({ moveInAt: now - 7 * DAY_MS });
-  await signIn(page, email);
-  await pressControl('dashboard.shortcuts.vehicles');
-
   await office.logVehicleEntry({ unitId, plate: 'ป้ายแดง ก-0042 กรุงเทพมหานคร (รถส่งของ)', entryAt: now - HOUR_MS });
   await office.logVehicleEntry({ unitId, plate: 'ฮร 907', entryAt: now - 2 * DAY_MS, exitAt: now - 3 * HOUR_MS });
   await office.logVehicleEntry({ unitId, entryAt: now - 3 * DAY_MS });
+  await signIn(page, email);
+  await pressControl('dashboard.shortcuts.vehicles');
   await page.getByText(t('vehicles.status.exitUnknown')).waitFor();
   await saveScreenshot('vehicles-incomplete-visits');
 

@@ -1,7 +1,7 @@
 import { type TextInputProps, View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
 
-import { createStyles, radius, size, spacing } from '@/theme';
+import { createStyles, radius, spacing } from '@/theme';
 
 import { AppText } from '../AppText';
 import { useFieldStyles } from './Field';
@@ -53,6 +53,6 @@ export function CodeInput({ label, length, isInvalid, ...inputProps }: CodeInput
 const useStyles = createStyles((colors) => ({
   input: { color: colors.transparent },
   row: { justifyContent: 'center', gap: 5 },
-  cell: { flex: 1, maxWidth: size.control, justifyContent: 'center', paddingHorizontal: 0, borderRadius: radius.tile },
+  cell: { flex: 1, maxWidth: 60, justifyContent: 'center', paddingHorizontal: 0, borderRadius: radius.tile },
   groupStart: { marginLeft: spacing.sm },
 }));

@@ -31,5 +31,5 @@ export function FormIntro({ icon, tone, title, message }: FormIntroProps) {
 const styles = StyleSheet.create({
   intro: { alignItems: 'center', gap: spacing.sm, paddingTop: 20, paddingBottom: spacing.sm },
   title: { marginTop: spacing.xs },
-  message: { maxWidth: 320 },
+  message: { maxWidth: 340 },
 });
