@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: 10,
     paddingVertical: 2,
-    borderRadius: radius.full,
+    borderRadius: radius.sheet,
   },
   dot: { width: 6, height: 6, borderRadius: radius.full },
   label: { flexShrink: 1 },

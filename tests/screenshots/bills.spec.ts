@@ -22,8 +22,10 @@ captureScreens('bills', async ({ page, t, pressControl, saveScreenshot }) => {
   await pressControl('common.back');
 
   await pressControl('bills.receipts.tab', 'tab');
+  const receiptRow = page.getByTestId('query-list').getByRole('button', { name: /RC/ }).first();
+  await receiptRow.scrollIntoViewIfNeeded();
   await saveScreenshot('bills-receipts');
-  await page.getByTestId('query-list').getByRole('button', { name: /RC/ }).first().click();
+  await receiptRow.click();
   await saveScreenshot('receipt');
   await pressControl('common.back');
 

@@ -23,6 +23,7 @@ captureScreens('feed', async ({ page, t, pressControl, saveScreenshot }) => {
   await pressControl('moderation.report.action');
   await pressControl('moderation.report.reasons.spam', 'radio');
   await saveScreenshot('report-content');
+  await page.getByRole('button', { name: t('moderation.report.submit') }).click({ trial: true });
   await page.getByRole('button', { name: t('common.close') }).click({ position: { x: 8, y: 8 } });
   await pressControl('common.back');
 

@@ -6,7 +6,7 @@ import { AppText } from '../AppText';
 import { Touchable } from './Touchable';
 
 const MIN_MULTI_WORD_TAB_WIDTH = 80;
-const TAB_RADIUS = 26;
+const TAB_RADIUS = 27;
 const TRACK_PADDING = 3;
 
 interface SegmentedTabsProps<Value> {
@@ -66,7 +66,7 @@ const useStyles = createStyles((colors) => ({
     minHeight: size.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
-    paddingVertical: 2,
+    paddingVertical: spacing.xs,
     borderRadius: TAB_RADIUS,
   },
   crowdedTab: { flexBasis: 'auto', paddingHorizontal: 6 },

@@ -45,7 +45,7 @@ export const common = defineMessages({
       message: 'It may be incomplete or out of date.',
       action: 'Go to Home',
     },
-    crash: { title: 'Something went wrong', message: 'Your bills and messages are safe. Please try again.' },
+    crash: { title: 'Something went wrong', message: 'Your bills and messages are safe. Try again.' },
   },
   th: {
     locale: 'th',
