@@ -20,8 +20,10 @@ function getScaledStyle({ style, allowFontScaling = true, maxFontSizeMultiplier 
 
 function shrinkFontToFit(element: HTMLElement, fontSize: number) {
   element.style.fontSize = `${fontSize}px`;
-  if (element.scrollWidth <= element.clientWidth) return;
-  element.style.fontSize = `${Math.floor((fontSize * element.clientWidth) / element.scrollWidth)}px`;
+  const range = document.createRange();
+  range.selectNodeContents(element);
+  const widthRatio = element.getBoundingClientRect().width / range.getBoundingClientRect().width;
+  if (widthRatio < 1) element.style.fontSize = `${Math.floor(fontSize * widthRatio)}px`;
 }
 
 function scaleComponent(component: TextComponent, fontScale: number) {
@@ -30,8 +32,12 @@ function scaleComponent(component: TextComponent, fontScale: number) {
     const fittedElementRef = useRef<HTMLElement>(null);
     const scaledStyle = getScaledStyle(props, fontScale);
     useLayoutEffect(() => {
-      if (fittedElementRef.current && scaledStyle.fontSize)
-        shrinkFontToFit(fittedElementRef.current, scaledStyle.fontSize);
+      const element = fittedElementRef.current;
+      const { fontSize } = scaledStyle;
+      if (!element?.parentElement || !fontSize) return;
+      const observer = new ResizeObserver(() => shrinkFontToFit(element, fontSize));
+      observer.observe(element.parentElement);
+      return () => observer.disconnect();
     });
     const { flex } = StyleSheet.flatten(props.style) ?? {};
     const style = [flex === undefined && YOGA_TEXT_DEFAULTS, props.style, scaledStyle];

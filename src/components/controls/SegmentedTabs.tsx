@@ -6,6 +6,8 @@ import { AppText } from '../AppText';
 import { Touchable } from './Touchable';
 
 const MIN_MULTI_WORD_TAB_WIDTH = 80;
+/** Keeps the labels of two tabs on one line. */
+const MAX_LABEL_FONT_SCALE = 1.6;
 const TAB_RADIUS = 27;
 const TRACK_PADDING = 3;
 
@@ -18,8 +20,9 @@ interface SegmentedTabsProps<Value> {
 export function SegmentedTabs<Value extends string>({ options, selectedValue, onSelect }: SegmentedTabsProps<Value>) {
   const styles = useStyles();
   const isCrowded = options.length > 2;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_LABEL_FONT_SCALE);
   // Only a label with a space can take two lines without breaking a word. The track wraps when that is not enough.
-  const multiWordTabStyle = { flexBasis: MIN_MULTI_WORD_TAB_WIDTH * useWindowDimensions().fontScale, flexGrow: 8 };
+  const multiWordTabStyle = { flexBasis: MIN_MULTI_WORD_TAB_WIDTH * fontScale, flexGrow: 8 };
   return (
     <View role="tablist" style={styles.track}>
       {options.map(({ value, label }) => {
@@ -41,6 +44,7 @@ export function SegmentedTabs<Value extends string>({ options, selectedValue, on
               variant={isCrowded ? 'captionStrong' : 'bodyStrong'}
               color={isSelected ? 'onPrimary' : 'muted'}
               align="center"
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
             >
               {label}
             </AppText>

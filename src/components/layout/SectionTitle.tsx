@@ -24,7 +24,14 @@ export function SectionTitle({ title, action }: SectionTitleProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', marginTop: spacing.xs, marginBottom: -spacing.xs },
-  title: { flex: 1 },
-  action: { marginVertical: -9, marginRight: -spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    marginTop: spacing.xs,
+    marginBottom: -spacing.xs,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+  action: { marginVertical: -9, marginHorizontal: -spacing.md },
 });

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsOnline } from '@/api';
-import { Button, Touchable } from '@/components';
+import { Button, Touchable, useIsCompactLayout } from '@/components';
 import { useHome } from '@/session';
-import { createStyles, radius, shadows, spacing } from '@/theme';
+import { breakpoint, createStyles, radius, shadows, spacing } from '@/theme';
 
 import { useBalance, usePaymentAccount } from '../queries';
 import { DraftLink } from '../report-form/DraftLink';
@@ -15,6 +15,7 @@ export function HeroBalanceCard() {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
+  const isLargeText = useIsCompactLayout(breakpoint.largeText);
   const query = useBalance(useHome());
   const account = usePaymentAccount();
 
@@ -37,7 +38,7 @@ export function HeroBalanceCard() {
         <Touchable
           accessibilityHint={t('bills.balance.view')}
           onPress={() => router.navigate('/bills')}
-          style={styles.figure}
+          style={[styles.figure, isLargeText && styles.fullWidthFigure]}
         >
           <BalanceFigure query={query} isOnHero />
         </Touchable>
@@ -62,5 +63,6 @@ const useStyles = createStyles((colors) => ({
   },
   // The figure takes the spare width, so the button grows only when a narrow screen wraps it onto its own line.
   figure: { flexGrow: 1000, flexShrink: 1, flexBasis: 176 },
+  fullWidthFigure: { flexBasis: '100%' },
   action: { flexGrow: 1, minWidth: 88, paddingHorizontal: spacing.lg },
 }));

@@ -114,7 +114,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignContent: 'center',
     justifyContent: 'space-between',
+    columnGap: spacing.md,
     marginVertical: -spacing.sm,
   },
-  markAllButton: { marginRight: -spacing.md },
+  markAllButton: { marginHorizontal: -spacing.md },
 });

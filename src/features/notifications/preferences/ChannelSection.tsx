@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Switch } from 'react-native-paper';
 
 import { useIsOnline } from '@/api';
-import { AppText, IconTile, ListRow, RowCard, SectionTitle, useToast } from '@/components';
+import { AppText, IconTile, ListRow, RowCard, SectionTitle, useIsCompactLayout, useToast } from '@/components';
 import { useSession, useUserUpdater } from '@/session';
-import { spacing, useColors } from '@/theme';
+import { breakpoint, spacing, useColors } from '@/theme';
 
 import { ICON_BY_KIND } from '../appearance';
 
@@ -20,6 +20,7 @@ interface ChannelSectionProps {
 export function ChannelSection({ field, kinds, title, message }: ChannelSectionProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const isLargeText = useIsCompactLayout(breakpoint.largeText);
   const toast = useToast();
   const isOnline = useIsOnline();
   const updateUser = useUserUpdater();
@@ -40,7 +41,7 @@ export function ChannelSection({ field, kinds, title, message }: ChannelSectionP
         {kinds.map((kind) => (
           <ListRow
             key={kind}
-            leading={<IconTile icon={ICON_BY_KIND[kind]} size={36} />}
+            leading={!isLargeText && <IconTile icon={ICON_BY_KIND[kind]} size={36} />}
             title={t(`notifications.kind.${kind}`)}
             trailing={
               <Switch
