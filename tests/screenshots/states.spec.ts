@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { DEMO_RESIDENTS } from '../../dev/seed/accounts';
 import { UNITS } from '../../dev/seed/projects';
 import {
@@ -170,10 +172,12 @@ captureStates('error of a malformed document', async ({ page, t, saveScreenshot 
 
 captureStates('error over cached content', async ({ page, t, pressControl, saveScreenshot }) => {
   await signInToHome(page, DEMO_RESIDENTS[0].email);
-  await pressControl('common.tabs.bills', 'tab');
-  await waitUntilLoaded(page);
   await pressControl('common.tabs.community', 'tab');
   await pressControl('community.tabs.room', 'tab');
+  await waitUntilLoaded(page);
+  await pressControl('common.tabs.bills', 'tab');
+  await waitUntilLoaded(page);
+  await pressControl('bills.history.title');
   await waitUntilLoaded(page);
 
   await refuseListListeners(page, ['memberships']);
@@ -181,10 +185,9 @@ captureStates('error over cached content', async ({ page, t, pressControl, saveS
   await page.context().setOffline(true);
   await page.context().setOffline(false);
 
-  await page
-    .getByRole('button', { name: t('common.retry') })
-    .first()
-    .waitFor();
+  await expect(page.getByRole('button', { name: t('common.retry') })).toBeInViewport();
+  await saveScreenshot('fee-history-error-with-cache');
+  await pressControl('common.back');
   for (const tab of ['community', 'bills', 'home']) {
     await pressControl(`common.tabs.${tab}`, 'tab');
     await saveScreenshot(`${tab}-error-with-cache`);
