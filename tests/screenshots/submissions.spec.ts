@@ -37,6 +37,14 @@ interface Submission {
   doneMessage?: string;
 }
 
+/** The button that opens a dialog often has a similar name, so the search is limited to the dialog. */
+function confirmDialog({ page, t }: Scenario, key: string) {
+  return page
+    .getByRole('alertdialog')
+    .getByRole('button', { name: t(key), exact: true })
+    .click();
+}
+
 /** Resolves to the first request to `url` that `submit` causes, which waits until the caller ends it. */
 async function holdRequest(page: Page, url: string, submit: () => Promise<void>): Promise<Route> {
   const [route] = await Promise.all([
@@ -183,7 +191,7 @@ captureStates('submitting and cancelling a booking', async (scenario) => {
   await captureSubmission(scenario, {
     name: 'booking-cancel',
     url: `${FUNCTIONS_URL}/cancelBooking`,
-    submit: () => pressControl('bookings.cancel.confirm'),
+    submit: () => confirmDialog(scenario, 'bookings.cancel.confirm'),
     doneMessage: t('bookings.cancel.done'),
   });
 });
@@ -213,7 +221,7 @@ captureStates('submitting, cancelling and rating a repair', async (scenario) => 
   await captureSubmission(scenario, {
     name: 'repair-cancel',
     url: `${FUNCTIONS_URL}/cancelRepairRequest`,
-    submit: () => pressControl('repairs.cancel.confirm'),
+    submit: () => confirmDialog(scenario, 'repairs.cancel.confirm'),
     doneMessage: t('repairs.cancel.done'),
   });
 
@@ -258,7 +266,7 @@ captureStates('submitting and deleting a post', async (scenario) => {
   await captureSubmission(scenario, {
     name: 'post-delete',
     url: COMMIT_URL,
-    submit: () => pressControl('moderation.delete.confirm'),
+    submit: () => confirmDialog(scenario, 'moderation.delete.confirm'),
     doneMessage: t('moderation.delete.post.done'),
   });
 });
@@ -308,7 +316,7 @@ captureStates('changing and deleting an account', async (scenario) => {
   await captureSubmission(scenario, {
     name: 'device-sign-out',
     url: `${FUNCTIONS_URL}/signOutDevice`,
-    submit: () => pressControl('auth.signOut.action'),
+    submit: () => confirmDialog(scenario, 'auth.signOut.action'),
     doneMessage: t('settings.devices.signedOut', { name: 'Test phone' }),
   });
 
@@ -317,7 +325,7 @@ captureStates('changing and deleting an account', async (scenario) => {
   await captureSubmission(scenario, {
     name: 'leave-home',
     url: `${FUNCTIONS_URL}/deleteMembership`,
-    submit: () => pressControl('settings.leave.confirm'),
+    submit: () => confirmDialog(scenario, 'settings.leave.confirm'),
     doneMessage: t('settings.leave.done', { unit: '88/12' }),
   });
 
@@ -327,7 +335,7 @@ captureStates('changing and deleting an account', async (scenario) => {
     url: `${FUNCTIONS_URL}/deleteAccount`,
     async submit() {
       await pressControl('settings.deletion.title');
-      await pressControl('settings.deletion.confirm');
+      await confirmDialog(scenario, 'settings.deletion.confirm');
     },
   });
   await page.getByText(t('auth.signedOut.account_deleted')).waitFor();
