@@ -15,6 +15,8 @@ interface SourceDefinition<Item extends Row> {
   schema: z.ZodType<Item>;
   /** Whether the result is stored for the next launch. Leave it off where the number of keys has no bound. */
   isPersisted?: boolean;
+  /** While set, no listener runs, and the result is the cached one. */
+  isDisabled?: boolean;
 }
 
 export interface DocumentDefinition<Item extends Row> extends SourceDefinition<Item> {

@@ -37,7 +37,7 @@ function useListener<Data>(definition: QueryDefinition, getFallback?: () => Cach
   const { listeners } = useApi();
   const listenerKey = getListenerKey(definition);
 
-  const acquireListener = useEffectEvent(() => listeners.acquire(definition));
+  const acquireListener = useEffectEvent(() => (definition.isDisabled ? undefined : listeners.acquire(definition)));
   useEffect(() => acquireListener(), [listeners, listenerKey]);
 
   const status = useSyncExternalStore(

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HeaderOverlap, ListRow, QueryList, RowCard, SegmentedTabs, TabScreen, useTabParameter } from '@/components';
@@ -14,45 +13,13 @@ import { PaymentReportsRow } from './reports/PaymentReportsRow';
 
 const TABS = ['invoices', 'receipts'] as const;
 
-function InvoiceList({ header }: { header: ReactNode }) {
-  const { t } = useTranslation();
-  const { unitLabel } = useHome();
-  return (
-    <QueryList
-      query={useInvoices()}
-      header={header}
-      renderItem={(invoice) => <InvoiceRow invoice={invoice} />}
-      empty={{
-        icon: 'document-text-outline',
-        title: t('bills.invoices.emptyTitle'),
-        message: t('bills.invoices.emptyMessage', { unit: unitLabel }),
-      }}
-    />
-  );
-}
-
-function ReceiptList({ header }: { header: ReactNode }) {
-  const { t } = useTranslation();
-  return (
-    <QueryList
-      query={useReceipts()}
-      header={header}
-      renderItem={(receipt) => <ReceiptRow receipt={receipt} />}
-      empty={{
-        icon: 'receipt-outline',
-        title: t('bills.receipts.emptyTitle'),
-        message: t('bills.receipts.emptyMessage'),
-      }}
-    />
-  );
-}
-
 export function BillsScreen() {
   const { t } = useTranslation();
   const home = useHome();
   const { updatedAt } = useOpenInvoices(home);
   const { selectedTab, selectTab } = useTabParameter(TABS);
-  const List = selectedTab === 'invoices' ? InvoiceList : ReceiptList;
+  const invoicesQuery = useInvoices();
+  const receiptsQuery = useReceipts({ isDisabled: selectedTab !== 'receipts' });
 
   const header = (
     <>
@@ -79,7 +46,32 @@ export function BillsScreen() {
 
   return (
     <TabScreen title={t('common.tabs.bills')} updatedAt={updatedAt}>
-      <List key={home.id} header={header} />
+      {/* With one key, both tabs are the same list, which keeps its scroll position under the long header. */}
+      {selectedTab === 'invoices' ? (
+        <QueryList
+          key={home.id}
+          query={invoicesQuery}
+          header={header}
+          renderItem={(invoice) => <InvoiceRow invoice={invoice} />}
+          empty={{
+            icon: 'document-text-outline',
+            title: t('bills.invoices.emptyTitle'),
+            message: t('bills.invoices.emptyMessage', { unit: home.unitLabel }),
+          }}
+        />
+      ) : (
+        <QueryList
+          key={home.id}
+          query={receiptsQuery}
+          header={header}
+          renderItem={(receipt) => <ReceiptRow receipt={receipt} />}
+          empty={{
+            icon: 'receipt-outline',
+            title: t('bills.receipts.emptyTitle'),
+            message: t('bills.receipts.emptyMessage'),
+          }}
+        />
+      )}
     </TabScreen>
   );
 }

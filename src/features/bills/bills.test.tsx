@@ -79,6 +79,37 @@ describe('balance', () => {
   });
 });
 
+describe('the Receipts tab', () => {
+  async function openBills() {
+    const resident = await createResidentWithHome();
+    const invoice = await office.issueInvoice({ unitId: resident.unitId, isImported: true });
+    const { receiptId } = await office.recordCashPayment({ invoiceId: invoice.id, isImported: true });
+    await updateDocument(`receipts/${receiptId}`, { number: 'RC-0042' });
+    await launchAs(resident);
+    await pressControl('Bills', 'tab');
+    await screen.findByText('Paid');
+  }
+
+  test('reads its list only once it is selected', async () => {
+    await openBills();
+    expect(getDeliveredCount('receipts')).toBe(0);
+
+    await pressControl('Receipts', 'tab');
+
+    expect(await screen.findByText('RC-0042')).toBeOnTheScreen();
+  });
+
+  test('replaces the rows without remounting the list, which would reset its scroll position', async () => {
+    await openBills();
+    const list = screen.getByTestId('query-list');
+
+    await pressControl('Receipts', 'tab');
+
+    await screen.findByText('RC-0042');
+    expect(list).toBeOnTheScreen();
+  });
+});
+
 describe('with 45 paid invoices', () => {
   let resident: ResidentWithHome;
 

@@ -63,7 +63,7 @@ export function useInvoices(): PagedQueryResult<Invoice> {
   return { ...query, data: [...invoicesById.values()].sort((first, second) => compareDueDates(second, first)) };
 }
 
-export function useReceipts() {
+export function useReceipts({ isDisabled }: { isDisabled: boolean }) {
   const { unitId } = useHome();
   return usePagedQuery({
     scopeId: unitId,
@@ -73,6 +73,7 @@ export function useReceipts() {
     orderBy: ['issuedAt', 'desc'],
     schema: receiptSchema,
     isPersisted: true,
+    isDisabled,
   });
 }
 
