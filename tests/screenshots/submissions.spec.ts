@@ -25,6 +25,7 @@ import {
 import { createPosts } from '../support/community';
 
 const COMMIT_URL = '**/documents:commit*';
+const WRITE_URL = '**/Write/channel**';
 
 interface Submission {
   name: string;
@@ -107,6 +108,9 @@ captureStates('submitting a sign-in and an invite code', async (scenario) => {
   await pressControl('common.continue');
   await saveScreenshot('create-profile-invalid');
   await page.getByLabel(t('auth.profile.label')).fill('Mali');
+  await page.context().setOffline(true);
+  await saveScreenshot('create-profile-offline');
+  await page.context().setOffline(false);
   await pressControl('common.continue');
 
   await page.getByRole('textbox', { name: t('memberships.join.label') }).fill(code);
@@ -297,6 +301,18 @@ captureStates('reporting a post', async (scenario) => {
   });
 });
 
+captureStates('a name edit that times out', async ({ page, t, pressControl, saveScreenshot }) => {
+  await signInToHome(page, (await createResidentWithHome()).email);
+  await openRoute(page, '/edit-name');
+  await page.getByLabel(t('auth.profile.label')).fill('Mali Srisuk');
+  await page.route(WRITE_URL, () => {});
+
+  await pressControl('common.save');
+
+  await page.getByText(t('errors.timeout')).waitFor();
+  await saveScreenshot('edit-name-failed');
+});
+
 captureStates('changing and deleting an account', async (scenario) => {
   const { page, t, pressControl, saveScreenshot, saveToastScreenshot } = scenario;
   const resident = await createResidentWithHome();
@@ -306,7 +322,7 @@ captureStates('changing and deleting an account', async (scenario) => {
 
   await pressControl('settings.profile.editName');
   await page.getByLabel(t('auth.profile.label')).fill('Mali Srisuk');
-  const route = await holdRequest(page, '**/Write/channel**', () => pressControl('common.save'));
+  const route = await holdRequest(page, WRITE_URL, () => pressControl('common.save'));
   await saveScreenshot('edit-name-submitting', { isLoading: true });
   await route.continue();
   await saveToastScreenshot('edit-name-done', t('settings.profile.saved'));
