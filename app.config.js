@@ -3,7 +3,7 @@ const { withEntitlementsPlist } = require('expo/config-plugins');
 const { version } = require('./package.json');
 
 /** Both stores require a higher number for every upload. */
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 const locales = { en: require('./assets/locales/en.json'), th: require('./assets/locales/th.json') };
 const englishTexts = locales.en.ios;
 
