@@ -25,6 +25,16 @@ async function createSecondHomePush(resident: ResidentWithHome) {
   return buildNotification({ ...resident, ...estate }, { refId });
 }
 
+async function tapSecondHomePushInEditedForm() {
+  const resident = await createResidentWithHome();
+  await office.issueInvoice({ unitId: resident.unitId, isImported: true });
+  const payload = await createSecondHomePush(resident);
+  const phone = await launchAs(resident);
+  await openLink('chaikha://report-payment');
+  await typeInto(/amount/i, '700');
+  await phone.push.tap(payload);
+}
+
 const findPackageScreen = () => screen.findByRole('heading', { name: 'DHL' });
 
 describe('a tap', () => {
@@ -44,14 +54,7 @@ describe('a tap', () => {
   });
 
   test('switches home only once an edited form has been discarded', async () => {
-    const resident = await createResidentWithHome();
-    await office.issueInvoice({ unitId: resident.unitId, isImported: true });
-    const payload = await createSecondHomePush(resident);
-    const phone = await launchAs(resident);
-    await openLink('chaikha://report-payment');
-    await typeInto(/amount/i, '700');
-
-    await phone.push.tap(payload);
+    await tapSecondHomePushInEditedForm();
 
     await screen.findByText('Discard your changes?');
     expect(screen.getByText(FIRST_HOME_NAME, { includeHiddenElements: true })).toBeOnTheScreen();
@@ -60,13 +63,7 @@ describe('a tap', () => {
   });
 
   test('is dropped when the resident keeps editing', async () => {
-    const resident = await createResidentWithHome();
-    await office.issueInvoice({ unitId: resident.unitId, isImported: true });
-    const payload = await createSecondHomePush(resident);
-    const phone = await launchAs(resident);
-    await openLink('chaikha://report-payment');
-    await typeInto(/amount/i, '700');
-    await phone.push.tap(payload);
+    await tapSecondHomePushInEditedForm();
 
     await pressControl('Keep editing');
     await pressControl('Back');
