@@ -27,6 +27,7 @@ export * from './feedback/QueryList';
 export * from './feedback/ReasonCard';
 export * from './feedback/Skeleton';
 export * from './feedback/toast';
+export * from './hooks/useAnnouncement';
 export * from './hooks/useIsCompactLayout';
 export * from './hooks/useSubmission';
 export * from './hooks/useTabParameter';

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, EmptyState, goBack, RowCard } from '@/components';
+import { Button, EmptyState, goBack, RowCard, useAnnouncement } from '@/components';
 import { useServices } from '@/services';
 import { spacing } from '@/theme';
 
@@ -17,10 +17,8 @@ export function PickupConfirmation({ parcel, waitingPackages, onSelect }: Pickup
   const remainingPackages = waitingPackages.filter(({ id }) => id !== parcel.id);
   const [nextPackage] = remainingPackages;
 
-  useEffect(() => {
-    system.playHaptic('success');
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [system, title]);
+  useEffect(() => void system.playHaptic('success'), [system]);
+  useAnnouncement(title);
 
   return (
     <>
